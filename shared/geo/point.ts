@@ -1,0 +1,4 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}

@@ -1,0 +1,112 @@
+import { z } from "zod/v3";
+import { LIMITS } from "../limits";
+import { role, user } from "../schemas/account";
+import { byId, date, page, pageQuery, searchQuery, state, timestamp } from "../schemas/common";
+import { ageGroup, contributionRate, rateInput } from "../schemas/contribution";
+import { registration } from "../schemas/event";
+import { letter, sentStatus } from "../schemas/letter";
+import { organisation, organisationInput, pledge, pledgeId, pledgeInput } from "../schemas/organisation";
+import { prayerDayInput } from "../schemas/prayerDay";
+import { route } from "./route";
+
+const read = { method: "GET", access: "admin" } as const;
+const put = { method: "PUT", access: "admin" } as const;
+const patch = { method: "PATCH", access: "admin", params: byId } as const;
+
+export const registrant = registration.extend({
+  displayName: z.string().nullable(),
+  waitlistPosition: z.number().nullable(),
+});
+export const receivedLetter = letter.extend({ senderName: z.string() });
+
+export const adminRoutes = {
+  putPrayerDays: route({
+    ...put,
+    path: "/admin/prayer-days",
+    summary: "Add or replace prayer days, all or nothing",
+    bulk: true,
+    body: z.object({ items: z.array(prayerDayInput).min(1).max(LIMITS.prayerDaysPerWrite) }),
+    output: z.object({ saved: z.number() }),
+  }),
+  deletePrayerDay: route({
+    method: "DELETE",
+    access: "admin",
+    path: "/admin/prayer-days/:state/:date",
+    summary: "Withdraw one prayer day",
+    params: z.object({ state, date }),
+  }),
+  putPledge: route({
+    ...put,
+    path: "/admin/pledges/:id",
+    summary: "Publish a pledge",
+    params: z.object({ id: pledgeId }),
+    body: pledgeInput,
+    output: pledge,
+  }),
+  putRate: route({
+    ...put,
+    path: "/admin/contribution-rates/:ageGroup",
+    summary: "Publish a contribution rate",
+    params: z.object({ ageGroup }),
+    body: rateInput,
+    output: contributionRate,
+  }),
+  putOrganisation: route({
+    ...put,
+    path: "/admin/organisation",
+    summary: "Set the organisation's details",
+    body: organisationInput,
+    output: organisation,
+  }),
+  registrations: route({
+    ...read,
+    path: "/admin/events/:id/registrations",
+    summary: "An event's registrations, unpaged: registered, then the waitlist in order, then cancelled",
+    params: byId,
+    output: page(registrant),
+  }),
+  registrationsCsv: route({
+    ...read,
+    path: "/admin/events/:id/registrations.csv",
+    summary: "The same as a spreadsheet",
+    params: byId,
+    download: true,
+  }),
+  letters: route({
+    ...read,
+    path: "/admin/letters",
+    summary: "The letters inbox, newest first",
+    query: pageQuery.extend({ status: sentStatus.optional() }),
+    output: page(receivedLetter),
+  }),
+  setLetterStatus: route({
+    ...patch,
+    path: "/admin/letters/:id",
+    summary: "Change a letter's status",
+    body: z.object({ status: sentStatus }),
+    output: letter,
+  }),
+  people: route({
+    ...read,
+    path: "/admin/people",
+    summary: "Find members by name or e-mail address",
+    query: searchQuery,
+    output: page(user),
+  }),
+  setRole: route({
+    ...patch,
+    path: "/admin/people/:id",
+    summary: "Grant or remove the admin role",
+    body: z.object({ role }),
+    output: user,
+  }),
+  issueResetCode: route({
+    method: "POST",
+    access: "admin",
+    path: "/admin/people/:id/reset-code",
+    summary: "Issue a one-time code with which the member sets a new password",
+    params: byId,
+    output: z.object({ code: z.string(), expiresAt: timestamp }),
+    status: 201,
+  }),
+};

@@ -1,0 +1,51 @@
+import { z } from "zod/v3";
+import { clockTime, date, page, state } from "./common";
+
+export const PRAYERS = ["fajr", "sunrise", "dhuhr", "asr", "maghrib", "isha"] as const;
+export type Prayer = (typeof PRAYERS)[number];
+
+export const PRAYER_NAMES: Record<Prayer, { name: string; english: string }> = {
+  fajr: { name: "Fajr", english: "Dawn" },
+  sunrise: { name: "Sunrise", english: "Fajr ends" },
+  dhuhr: { name: "Dhuhr", english: "Noon" },
+  asr: { name: "Asr", english: "Afternoon" },
+  maghrib: { name: "Maghrib", english: "Sunset" },
+  isha: { name: "Isha", english: "Night" },
+};
+
+export const prayerDay = z.object({
+  state,
+  date,
+  fajr: clockTime,
+  sunrise: clockTime,
+  dhuhr: clockTime,
+  asr: clockTime,
+  maghrib: clockTime,
+  isha: clockTime,
+});
+export type PrayerDay = z.output<typeof prayerDay>;
+
+export const prayerDayInput = prayerDay.superRefine((day, context) => {
+  PRAYERS.forEach((prayer, index) => {
+    const earlier = PRAYERS[index - 1];
+    if (earlier === undefined || day[prayer] > day[earlier]) return;
+    context.addIssue({
+      code: "custom",
+      path: [prayer],
+      message: `${PRAYER_NAMES[prayer].name} (${day[prayer]}) must be later than ${PRAYER_NAMES[earlier].name} (${day[earlier]})`,
+    });
+  });
+});
+
+/** A zone's UTC offset in minutes, in force from an instant until the next entry. */
+export const zoneOffset = z.object({ from: z.string(), minutes: z.number() });
+export type ZoneOffset = z.output<typeof zoneOffset>;
+
+/** `from` and `to` repeat the range asked for, so the app can tell "not published" from "not fetched". */
+export const timetable = page(prayerDay).extend({
+  state,
+  from: z.string(),
+  to: z.string(),
+  offsets: z.array(zoneOffset).nonempty(),
+});
+export type Timetable = z.output<typeof timetable>;
