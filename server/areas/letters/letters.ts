@@ -1,0 +1,86 @@
+import { and, eq, getTableColumns } from "drizzle-orm";
+import { adminRoutes } from "@shared/routes/admin";
+import { memberRoutes } from "@shared/routes/member";
+import { HEAD_TITLE } from "@shared/schemas/letter";
+import { type Db, only } from "../../db/database";
+import { newestFirst, readPage } from "../../db/paging";
+import { letters, officers, users } from "../../db/schema";
+import { type Endpoint, endpoint } from "../../http/endpoint";
+import { found, HttpError, invalid } from "../../http/errors";
+
+async function titleOf(tx: Db, officerId: string | null): Promise<string> {
+  if (officerId === null) return HEAD_TITLE;
+  const [officer] = await tx.select().from(officers).where(eq(officers.id, officerId)).for("key share");
+  if (!officer) throw invalid("officerId", "This office is no longer in the directory. Choose another.");
+  return officer.officeTitle;
+}
+
+export const letterEndpoints: Endpoint[] = [
+  endpoint(memberRoutes.submitLetter, {}, ({ db, caller, body }) =>
+    db.transaction(async (tx) => {
+      const officerId = body.recipientType === "office" ? body.officerId : null;
+      const values = { ...body, officerId, userId: caller.id, recipientTitle: await titleOf(tx, officerId) };
+      // The update changes nothing; it makes a repeated request return the first letter.
+      const letter = only(
+        await tx
+          .insert(letters)
+          .values(values)
+          .onConflictDoUpdate({ target: [letters.userId, letters.requestId], set: { userId: caller.id } })
+          .returning(),
+      );
+      if (
+        (["subject", "body", "contact", "officerId"] as const).some(
+          (field) => letter[field] !== values[field],
+        )
+      ) {
+        throw new HttpError(
+          409,
+          "An earlier version of this letter was already submitted. Submit again to send this one too.",
+        );
+      }
+      return letter;
+    }),
+  ),
+
+  endpoint(memberRoutes.letters, {}, ({ db, caller, query }) =>
+    readPage(newestFirst(letters), query, ({ after, orderBy, limit }) =>
+      db
+        .select()
+        .from(letters)
+        .where(and(eq(letters.userId, caller.id), after))
+        .orderBy(...orderBy)
+        .limit(limit),
+    ),
+  ),
+
+  endpoint(memberRoutes.letter, {}, async ({ db, caller, params }) =>
+    found(
+      await db
+        .select()
+        .from(letters)
+        .where(and(eq(letters.id, params.id), eq(letters.userId, caller.id))),
+    ),
+  ),
+
+  endpoint(adminRoutes.letters, {}, ({ db, query }) =>
+    readPage(newestFirst(letters), query, ({ after, orderBy, limit }) =>
+      db
+        .select({ ...getTableColumns(letters), senderName: users.displayName })
+        .from(letters)
+        .innerJoin(users, eq(users.id, letters.userId))
+        .where(and(query.status && eq(letters.status, query.status), after))
+        .orderBy(...orderBy)
+        .limit(limit),
+    ),
+  ),
+
+  endpoint(adminRoutes.setLetterStatus, {}, async ({ db, params, body }) =>
+    found(
+      await db
+        .update(letters)
+        .set({ ...body, updatedAt: new Date() })
+        .where(eq(letters.id, params.id))
+        .returning(),
+    ),
+  ),
+];
