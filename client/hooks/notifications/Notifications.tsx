@@ -1,0 +1,3 @@
+export function Notifications(): null {
+  return null;
+}

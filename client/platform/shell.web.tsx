@@ -1,0 +1,18 @@
+import type { ComponentType, ReactNode } from "react";
+import { ScrollView, type ScrollViewProps } from "react-native";
+
+// The gesture and keyboard libraries are left out here: they would double the first download.
+
+/** The page's own splash is inside the root element, which React replaces. */
+export function hideSplash(): void {}
+
+export function matchSystemChrome(forced: "light" | "dark" | null, background: string): void {
+  document.documentElement.style.colorScheme = forced ?? "light dark";
+  document.body.style.backgroundColor = background;
+}
+
+export function DeviceProviders({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
+
+export const FormScrollView: ComponentType<ScrollViewProps> = ScrollView;

@@ -1,0 +1,71 @@
+import type { Query, QueryKey } from "@tanstack/react-query";
+import { deviceStorage } from "@/lib/deviceStorage";
+import { DEVICE_FORMAT } from "@/lib/deviceStore";
+import { isGone } from "./api";
+import { queryClient } from "./client";
+import { SCOPES } from "./keys";
+
+// One storage entry a query: Android cannot read back an entry of more than about 2 MB.
+const PREFIX = `cache:${DEVICE_FORMAT}:`;
+const STORED: unknown[] = [SCOPES.kept, SCOPES.recent, SCOPES.member];
+
+// In characters. Browsers allow about 5 million and Android 6 MB in all, and drafts must always fit.
+const LARGEST_ENTRY = 1_500_000;
+const RECENT_BUDGET = 500_000;
+
+interface StoredQuery {
+  updatedAt: number;
+  data: unknown;
+}
+
+function trimRecent(): void {
+  const newestFirst = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [SCOPES.recent] })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  let used = 0;
+  for (const { queryHash } of newestFirst) {
+    used += deviceStorage.getItem(PREFIX + queryHash)?.length ?? 0;
+    if (used > RECENT_BUDGET) deviceStorage.removeItem(PREFIX + queryHash);
+  }
+}
+
+function store({ queryKey, queryHash, state }: Query): void {
+  const text = JSON.stringify({ updatedAt: state.dataUpdatedAt, data: state.data } satisfies StoredQuery);
+  if (text.length > LARGEST_ENTRY) deviceStorage.removeItem(PREFIX + queryHash);
+  else deviceStorage.setItem(PREFIX + queryHash, text);
+  if (queryKey[0] === SCOPES.recent) trimRecent();
+}
+
+/** Puts stored replies back, marked stale, so that screens draw from them at once and then refresh. */
+export function restoreCache(): void {
+  for (const [key, text] of deviceStorage.entries(PREFIX)) {
+    try {
+      const { updatedAt, data } = JSON.parse(text) as StoredQuery;
+      queryClient.setQueryData(JSON.parse(key.slice(PREFIX.length)) as QueryKey, data, { updatedAt });
+    } catch {
+      deviceStorage.removeItem(key);
+    }
+  }
+  void queryClient.invalidateQueries({ refetchType: "none" });
+}
+
+export function keepCacheStored(): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    const query: Query = event.query;
+    if (!STORED.includes(query.queryKey[0])) return;
+    const action = event.type === "updated" ? event.action : undefined;
+    if (action?.type === "success") store(query);
+    else if (event.type === "removed" || (action?.type === "error" && isGone(action.error))) {
+      deviceStorage.removeItem(PREFIX + query.queryHash);
+    }
+  });
+}
+
+/** Erases what belongs to anyone but this member. */
+export function forgetOthers(userId: string | undefined): void {
+  queryClient.removeQueries({
+    predicate: ({ queryKey: [scope, owner] }) =>
+      (scope === SCOPES.member || scope === SCOPES.private) && owner !== userId,
+  });
+}

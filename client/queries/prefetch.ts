@@ -1,0 +1,4 @@
+/** Returns a stop. */
+export function prefetchForOffline(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { Screen } from "@/components/Screen";
+
+export function NoticesScreen(): ReactElement {
+  return <Screen title="Notices">{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+export function NowPlayingBar(): null {
+  return null;
+}
