@@ -1,0 +1,1 @@
+export { prepareEmptyDatabase as default } from "@testing/freshServer";

@@ -1,0 +1,1 @@
+export async function copyPdfFiles(_folder: string): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function buildServiceWorker(_folder: string): Promise<void> {}

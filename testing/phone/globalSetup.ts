@@ -1,0 +1,5 @@
+import { prepareEmptyDatabase } from "../freshServer";
+
+export default async function globalSetup() {
+  process.once("exit", await prepareEmptyDatabase());
+}
