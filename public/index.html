@@ -8,6 +8,7 @@
     <title>Youth Companion</title>
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,
