@@ -1,20 +1,42 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { AppState, type NativeEventSubscription } from "react-native";
+
+interface Watcher {
+  step: number;
+  /** The whole steps that had passed when it was last told. */
+  count: number;
+  notify(): void;
+}
+
+// One timer serves every watcher, so a countdown and the name above it change in the same frame,
+// even when the device has slept or its clock has been set.
+const watchers = new Set<Watcher>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+let foreground: NativeEventSubscription | undefined;
+
+function run(status: string = AppState.currentState): void {
+  clearTimeout(timer);
+  if (status === "background" || watchers.size === 0) return;
+  const now = Date.now();
+  const due = [...watchers].filter(({ step, count }) => Math.floor(now / step) !== count);
+  timer = setTimeout(() => run(), Math.min(...[...watchers].map(({ step }) => step - (now % step))));
+  for (const watcher of due) {
+    watcher.count = Math.floor(now / watcher.step);
+    watcher.notify();
+  }
+}
 
 function everyStep(step: number, notify: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const run = (status: string): void => {
-    clearTimeout(timer);
-    if (status === "background") return;
-    notify();
-    timer = setTimeout(() => run(AppState.currentState), step - (Date.now() % step));
-  };
-  const foreground = AppState.addEventListener("change", run);
-  run(AppState.currentState);
+  const watcher = { step, count: NaN, notify };
+  if (watchers.size === 0) foreground = AppState.addEventListener("change", run);
+  watchers.add(watcher);
+  run();
   return () => {
+    watchers.delete(watcher);
+    if (watchers.size > 0) return;
     clearTimeout(timer);
-    foreground.remove();
+    foreground?.remove();
   };
 }
 
