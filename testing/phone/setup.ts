@@ -35,4 +35,3 @@ jest.mock("@/platform/apiOrigin", () => ({ API_ORIGIN: "" }));
 require("./mediaModules");
 require("./notificationModules");
 require("./locationModules");
-require("./crashModules");

@@ -1,0 +1,1 @@
+export function firebaseFiles(): { android: string; ios: string } | null;
