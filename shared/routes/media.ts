@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { MEDIA_KINDS } from "../media";
 import { route } from "./route";
 
 export const mediaRoutes = {
@@ -10,7 +11,7 @@ export const mediaRoutes = {
     upload: true,
     output: z.object({
       url: z.string(),
-      kind: z.enum(["picture", "audio", "pdf"]),
+      kind: z.enum(MEDIA_KINDS),
       durationSec: z.number().nullable(),
     }),
     status: 201,

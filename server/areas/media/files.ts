@@ -1,9 +1,15 @@
-import express, { type RequestHandler } from "express";
+import express, { type ErrorRequestHandler, type Router } from "express";
 import type { Config } from "../../config";
 
+/** Players and caches act on these statuses, so they must not become the API's 422. */
+const answerUnmetCondition: ErrorRequestHandler = (error: { status?: number }, _request, response, next) => {
+  if (error.status !== 412 && error.status !== 416) return next(error);
+  response.status(error.status).set("Cache-Control", "no-store").end();
+};
+
 /** Uploaded files never change, and are sandboxed so that none can run as a page. */
-export function serveMedia({ mediaDir }: Config): RequestHandler {
-  return express.static(mediaDir, {
+export function serveMedia({ mediaDir }: Config): Router {
+  const files = express.static(mediaDir, {
     immutable: true,
     maxAge: "1y",
     index: false,
@@ -14,4 +20,5 @@ export function serveMedia({ mediaDir }: Config): RequestHandler {
       response.setHeader("Cross-Origin-Resource-Policy", "cross-origin");
     },
   });
+  return express.Router().use(files, answerUnmetCondition);
 }
