@@ -98,5 +98,10 @@ module.exports = defineConfig([
       ],
     },
   },
+  // These guard what Metro inlines into the app. Build-time code reads the environment as Node does.
+  {
+    ignores: ["client/**", "shared/**"],
+    rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
+  },
   { files: TESTS, rules: { "@typescript-eslint/no-require-imports": "off" } },
 ]);
