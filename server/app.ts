@@ -10,7 +10,7 @@ import { answerErrors, gone } from "./http/errors";
 import { ReadCache, type Topic } from "./http/readCache";
 import { securityHeaders } from "./http/securityHeaders";
 import { serveWebApp } from "./http/webApp";
-import type { Logger } from "./log";
+import { type Logger, logRequests } from "./log";
 import { createViewCounter } from "./services/viewCounter";
 
 export interface App {
@@ -18,17 +18,27 @@ export interface App {
   close(): Promise<void>;
 }
 
-export function createApp(config: Config, { db, publicDb }: Database, log: Logger, webDir?: string): App {
+export function createApp(
+  config: Config,
+  { db, publicDb, peers }: Database,
+  log: Logger,
+  webDir?: string,
+): App {
   const cache = new ReadCache();
-  const announce = (topics: Topic[]): void => cache.drop(topics);
+  const announce = (topics: Topic[]): void => {
+    cache.drop(topics);
+    peers?.tell(topics);
+  };
+  peers?.onNews((topics) => cache.drop(topics));
   const views = createViewCounter(db, announce, log);
 
   const app = express().set("trust proxy", config.trustProxy).set("etag", false);
+  if (log.isLevelEnabled("debug")) app.use(logRequests(log));
   app.use(securityHeaders());
   // Open to any origin: callers prove themselves with a bearer token, never with a cookie.
   app.use(
     "/api",
-    cors(),
+    cors({ maxAge: 7200 }),
     createApiRouter(endpoints, { services: { config, db, views }, publicDb, cache, announce }),
   );
   app.use("/media", cors(), serveMedia(config));

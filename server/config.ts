@@ -1,3 +1,4 @@
+import fs from "node:fs";
 import path from "node:path";
 import { z } from "zod/v3";
 import { email, newPassword } from "@shared/schemas/account";
@@ -27,7 +28,10 @@ const settings = z
     host: env.HOST,
     dataDir: path.resolve(env.DATA_DIR),
     mediaDir: path.resolve(env.DATA_DIR, "media"),
-    databaseUrl: env.DATABASE_URL,
+    backupDir: path.resolve(env.DATA_DIR, "backups"),
+    /** The embedded database's folder; null when the data is in PostgreSQL or in memory. */
+    databaseDir: env.DATABASE_URL ? null : path.resolve(env.DATA_DIR, "database"),
+    postgresUrl: env.DATABASE_URL === "memory" ? undefined : env.DATABASE_URL,
     trustProxy: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,
     firstAdmin:
@@ -46,4 +50,17 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   throw new OperatorError(
     result.error.issues.map((issue) => `Bad setting ${issue.path.join(".")}: ${issue.message}`).join("\n"),
   );
+}
+
+/** Only the server's own user may look inside: it holds members' letters. */
+export function createDataDir({ dataDir }: Config): void {
+  try {
+    fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    fs.accessSync(dataDir, fs.constants.W_OK);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      `Bad setting DATA_DIR: ${dataDir} is not a folder that can be written to (${code})`,
+    );
+  }
 }

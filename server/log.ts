@@ -1,3 +1,4 @@
+import type { RequestHandler } from "express";
 import { type Logger, pino } from "pino";
 import type { Config } from "./config";
 
@@ -12,7 +13,7 @@ function describeError(error: unknown): object {
     frames: error.stack
       ?.replace(error.message, "")
       .split("\n")
-      .slice(1)
+      .filter((line) => line.startsWith("    at "))
       .map((line) => line.trim()),
     cause: error.cause ? describeError(error.cause) : undefined,
   };
@@ -21,4 +22,19 @@ function describeError(error: unknown): object {
 export function createLogger({ logLevel }: Config): Logger {
   // pino falls back to an error's message when a line has none of its own, so every call must give one.
   return pino({ level: logLevel, base: undefined, serializers: { err: describeError } });
+}
+
+/** The route's pattern, never its address, which can hold a member's id or the words of a search. */
+export function logRequests(log: Logger): RequestHandler {
+  return (request, response, next) => {
+    const start = performance.now();
+    response.once("finish", () => {
+      const ms = Math.round(performance.now() - start);
+      log.debug(
+        { method: request.method, route: request.route?.path, status: response.statusCode, ms },
+        "Answered",
+      );
+    });
+    next();
+  };
 }

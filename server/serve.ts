@@ -1,10 +1,10 @@
-import { once } from "node:events";
-import http from "node:http";
-import type { AddressInfo } from "node:net";
 import { createApp } from "./app";
+import { startChores } from "./chores";
+import { acceptTasks } from "./commands/tasks";
 import type { Config } from "./config";
 import type { Db } from "./db/database";
 import { openDatabase } from "./db/open";
+import { listen } from "./http/listen";
 import { createLogger } from "./log";
 import { ensureAdmin } from "./services/admins";
 
@@ -18,25 +18,26 @@ export interface RunningServer {
 
 export async function serve(config: Config, webDir?: string): Promise<RunningServer> {
   const log = createLogger(config);
-  const database = await openDatabase(config, log);
-  const setUpCode = await ensureAdmin(database.db, config.firstAdmin);
-  const app = createApp(config, database, log, webDir);
-  const server = http
-    .createServer(app.listener)
-    .listen({ port: config.port, host: config.host, backlog: 4096 });
-  await once(server, "listening");
+  const parts: { close(): Promise<void> }[] = [];
+  function keep<Part extends (typeof parts)[number]>(part: Part): Part {
+    parts.unshift(part);
+    return part;
+  }
+  async function close(): Promise<void> {
+    for (const part of parts.splice(0)) await part.close();
+  }
 
-  const host = config.host.includes(":") ? `[${config.host}]` : config.host;
-  const url = `http://${host}:${(server.address() as AddressInfo).port}`;
-  return {
-    url,
-    setUpLink: setUpCode && `${url}/set-up?code=${setUpCode}`,
-    db: database.db,
-    close: async () => {
-      server.close();
-      server.closeAllConnections();
-      await app.close();
-      await database.close();
-    },
-  };
+  try {
+    const database = keep(await openDatabase(config, log));
+    const { db } = database;
+    const setUpCode = await ensureAdmin(db, config.firstAdmin);
+    if (config.databaseDir) keep(await acceptTasks(config, db, log));
+    keep(startChores(config, db, log));
+    const app = keep(createApp(config, database, log, webDir));
+    const { url } = keep(await listen(app.listener, config.host, config.port));
+    return { url, setUpLink: setUpCode && `${url}/set-up?code=${setUpCode}`, db, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -11,6 +11,9 @@ export const LIMITS = {
   letterBody: 5000,
   passwordMin: 8,
   passwordMax: 200,
+  /** Wrong passwords or codes in one window, for one account from one address, device or session. */
+  attempts: 10,
+  attemptMinutes: 15,
   capacity: 1_000_000,
   income: 10_000_000,
   defaultPage: 20,

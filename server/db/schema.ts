@@ -66,6 +66,13 @@ export const oneTimeCodes = pgTable("one_time_codes", {
   expiresAt: moment(),
 });
 
+/** Recent wrong tries at a password or code, under a hash of who tried what. Shared by every process. */
+export const attempts = pgTable(
+  "attempts",
+  { key: text().primaryKey(), count: integer().notNull(), expiresAt: moment() },
+  (t) => [index("attempts_by_expiry").on(t.expiresAt)],
+);
+
 export const events = pgTable(
   "events",
   {
@@ -88,7 +95,14 @@ export const events = pgTable(
     views: integer().notNull().default(0),
     version: version(),
   },
-  (t) => [index("events_by_start").on(t.startsAt, t.id), index("events_by_end").on(t.endsAt)],
+  (t) => [
+    // With the end in the index, a search for what is upcoming skips past events without reading them.
+    index("events_by_start").on(t.startsAt, t.id, t.endsAt),
+    index("events_by_end").on(t.endsAt),
+    index("events_featured")
+      .on(t.startsAt, t.id, t.endsAt)
+      .where(sql`featured`),
+  ],
 );
 
 export const registrations = pgTable(
@@ -109,6 +123,7 @@ export const registrations = pgTable(
     uniqueIndex("registrations_one_active")
       .on(t.userId, t.eventId)
       .where(sql`status <> 'cancelled'`),
+    index("registrations_by_user").on(t.userId, t.eventId),
     index("registrations_queue").on(t.eventId, t.status, t.arrival),
   ],
 );
@@ -125,7 +140,7 @@ export const notices = pgTable(
     read: boolean().notNull().default(false),
     createdAt: now(),
   },
-  (t) => [index("notices_by_user").on(t.userId, t.createdAt, t.id)],
+  (t) => [index("notices_by_user").on(t.userId, t.createdAt, t.id), index("notices_by_event").on(t.eventId)],
 );
 
 export const prayerDays = pgTable(
@@ -236,6 +251,7 @@ export const letters = pgTable(
   (t) => [
     uniqueIndex("letters_once").on(t.userId, t.requestId),
     index("letters_by_date").on(t.createdAt, t.id),
+    index("letters_by_status").on(t.status, t.createdAt, t.id),
   ],
 );
 

@@ -58,8 +58,8 @@ function answer({ route, handle, cache: policy, changes }: Endpoint, parts: Rout
       const read = (): Promise<string> => handle({ ...call, db: parts.publicDb }).then(toJson);
       return parts.cache.answer(request.originalUrl, policy, read, response);
     }
-    const result = await handle(call);
-    if (changes) parts.announce(changes);
+    // Even a call that fails may have written, if the database's answer was lost on the way.
+    const result = await handle(call).finally(() => changes && parts.announce(changes));
     response.set("Cache-Control", "no-store");
     if (route.output)
       response
@@ -79,7 +79,8 @@ export function createApiRouter(endpoints: Endpoint[], parts: RouterParts): Rout
     router[route.method.toLowerCase() as Lowercase<Route["method"]>](
       route.path,
       route.access === "anyone" ? [] : [admit(route, parts.services.db)],
-      route.body ? [express.json({ limit })] : [],
+      // Whatever the declared type: a body that was skipped would pass for one with every optional field blank.
+      route.body ? [express.json({ limit, type: () => true })] : [],
       each.before?.(parts.services) ?? [],
       answer(each, parts),
     );

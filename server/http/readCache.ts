@@ -55,6 +55,7 @@ function prepare(json: string): Reply {
       "Content-Length": body.length,
       "Cache-Control": "no-cache",
       "Access-Control-Allow-Origin": "*",
+      "Content-Security-Policy": "default-src 'none'; frame-ancestors 'none'",
       "X-Content-Type-Options": "nosniff",
       Vary: "Accept-Encoding",
       ETag: etag,
@@ -83,9 +84,9 @@ function send(reply: Reply, { headers }: IncomingMessage, response: ServerRespon
 /** Public replies as ready bytes, by URL. Nothing that depends on the caller may be put here. */
 export class ReadCache {
   readonly #entries = new LRUCache<string, Entry>({ max: 5000, maxSize: 32 * 1024 * 1024 });
-  readonly #changes = new Map<Topic, number>();
+  readonly #changes = new Map<string, number>();
 
-  drop(topics: readonly Topic[]): void {
+  drop(topics: readonly string[] = TOPICS): void {
     for (const topic of topics) this.#changes.set(topic, (this.#changes.get(topic) ?? 0) + 1);
   }
 

@@ -1,16 +1,14 @@
 import { eq, sql } from "drizzle-orm";
-import { type Db, only } from "../db/database";
+import { type Db, LOCKS, only } from "../db/database";
 import { oneTimeCodes, sessions, users } from "../db/schema";
 import { HttpError } from "../http/errors";
 import { issueCode } from "./oneTimeCodes";
 import { hashPassword } from "./secrets";
 import type { UserRow } from "./sessions";
 
-const ADMINS_LOCK = 1;
-
 /** The admins' ids, under a lock held to the end of the transaction, so that two changes cannot cross. */
 export async function lockAdmins(tx: Db): Promise<string[]> {
-  await tx.execute(sql`select pg_advisory_xact_lock(${ADMINS_LOCK})`);
+  await tx.execute(sql`select pg_advisory_xact_lock(${LOCKS.admins})`);
   const admins = await tx.select({ id: users.id }).from(users).where(eq(users.role, "admin"));
   return admins.map((admin) => admin.id);
 }

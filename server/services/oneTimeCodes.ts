@@ -26,13 +26,20 @@ export async function issueCode(db: Db, userId: string | null): Promise<{ code: 
   return { code, expiresAt };
 }
 
-/** Uses a code up. False if it is wrong, expired or someone else's. */
+function live(userId: string | null, code: string): SQL | undefined {
+  return and(
+    eq(oneTimeCodes.codeHash, hashCode(code)),
+    heldBy(userId),
+    gt(oneTimeCodes.expiresAt, new Date()),
+  );
+}
+
+/** False if it is wrong, expired or someone else's. */
+export async function isLiveCode(db: Db, userId: string | null, code: string): Promise<boolean> {
+  return (await db.$count(oneTimeCodes, live(userId, code))) > 0;
+}
+
+/** Uses a code up. False if it is not live. */
 export async function spendCode(tx: Db, userId: string | null, code: string): Promise<boolean> {
-  const spent = await tx
-    .delete(oneTimeCodes)
-    .where(
-      and(eq(oneTimeCodes.codeHash, hashCode(code)), heldBy(userId), gt(oneTimeCodes.expiresAt, new Date())),
-    )
-    .returning();
-  return spent.length > 0;
+  return (await tx.delete(oneTimeCodes).where(live(userId, code)).returning()).length > 0;
 }

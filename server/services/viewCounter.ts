@@ -26,24 +26,33 @@ export function createViewCounter(db: Db, announce: (topics: Topic[]) => void, l
   const seen = new LRUCache<string, true>({ maxSize: 200_000, sizeCalculation: () => 1, ttl: DAY });
   const waiting: Record<Viewed, Map<string, number>> = { events: new Map(), news: new Map() };
 
+  function add(kind: Viewed, id: string, views: number): void {
+    waiting[kind].set(id, (waiting[kind].get(id) ?? 0) + views);
+  }
+
   async function write(kind: Viewed): Promise<void> {
     const batch = [...waiting[kind]].sort(([a], [b]) => a.localeCompare(b));
     if (batch.length === 0) return;
     waiting[kind].clear();
     const table = TABLES[kind];
-    await db.transaction(async (tx) => {
-      for (const [id, views] of batch)
-        await tx
-          .update(table)
-          .set({ views: sql`${table.views} + ${views}` })
-          .where(eq(table.id, id));
-    });
+    try {
+      await db.transaction(async (tx) => {
+        for (const [id, views] of batch)
+          await tx
+            .update(table)
+            .set({ views: sql`${table.views} + ${views}` })
+            .where(eq(table.id, id));
+      });
+    } catch (error) {
+      for (const [id, views] of batch) add(kind, id, views);
+      throw error;
+    }
     announce([kind]);
   }
 
   async function writeAll(): Promise<void> {
     await Promise.all([write("events"), write("news")]).catch((err) =>
-      log.warn({ err }, "A batch of views was not saved"),
+      log.warn({ err }, "A batch of views is waiting to be saved"),
     );
   }
 
@@ -55,7 +64,7 @@ export function createViewCounter(db: Db, announce: (topics: Topic[]) => void, l
         .digest("base64url");
       if (seen.has(key)) return;
       seen.set(key, true);
-      waiting[kind].set(id, (waiting[kind].get(id) ?? 0) + 1);
+      add(kind, id, 1);
     },
     close() {
       clearInterval(timer);

@@ -1,9 +1,9 @@
 import {
+  newSession,
   passwordChangeInput,
   passwordConfirmation,
   profileInput,
   resetInput,
-  session,
   setUpInput,
   signInInput,
   signUpInput,
@@ -11,7 +11,7 @@ import {
 } from "../schemas/account";
 import { route } from "./route";
 
-const enter = { method: "POST", access: "anyone", output: session } as const;
+const enter = { method: "POST", access: "anyone", output: newSession } as const;
 
 export const accountRoutes = {
   signUp: route({

@@ -35,8 +35,11 @@ export type User = z.output<typeof user>;
 export const session = z.object({ token: z.string(), user });
 export type Session = z.output<typeof session>;
 
+/** A device that sends its proof with a later sign-in has its tries counted apart from a stranger's. */
+export const newSession = session.extend({ deviceProof: z.string() });
+
 export const profileInput = z.object({ displayName: text(LIMITS.name), homeState: state });
-export const signInInput = z.object({ email, password });
+export const signInInput = z.object({ email, password, deviceProof: z.string().max(LIMITS.line).optional() });
 export const signUpInput = profileInput.extend({ email, password: newPassword });
 export const setUpInput = signUpInput.extend({ code: text(LIMITS.line) });
 export const resetInput = z.object({ email, code: text(LIMITS.line), password: newPassword });

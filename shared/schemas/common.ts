@@ -13,13 +13,17 @@ export function choice<const T extends string>(values: readonly [T, ...T[]]): z.
 
 export const state = choice(STATES);
 
+/** Half of a surrogate pair, which UTF-8 cannot hold. */
+const HALF_CHARACTER = /[\uD800-\uDFFF]/u;
+
 /** Trimmed text that may be empty. Length counts code points, so an emoji is one character. */
 export function anyText(max: number): z.ZodType<string> {
   return z
     .string({ required_error: "Fill this in", invalid_type_error: "This must be text" })
     .trim()
     .refine((value) => value.length <= max || [...value].length <= max, `Use at most ${max} characters`)
-    .refine((value) => !value.includes("\0"), "Remove the NUL character");
+    .refine((value) => !value.includes("\0"), "Remove the NUL character")
+    .refine((value) => !HALF_CHARACTER.test(value), "Remove the broken character");
 }
 
 export function text(max: number): z.ZodType<string> {

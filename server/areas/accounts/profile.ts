@@ -1,16 +1,18 @@
 import { and, eq, inArray, ne } from "drizzle-orm";
 import { accountRoutes } from "@shared/routes/account";
+import type { Db } from "../../db/database";
 import { events, registrations, sessions, users } from "../../db/schema";
 import { type Endpoint, endpoint } from "../../http/endpoint";
 import { found, invalid } from "../../http/errors";
 import { refuseIfLastAdmin } from "../../services/admins";
+import { guess } from "../../services/attempts";
 import { giveUpPlace, isActive } from "../../services/places";
 import { hashPassword, passwordMatches } from "../../services/secrets";
 import type { Caller } from "../../services/sessions";
 
 /** A 422, since the app takes a 401 to mean that the session has ended. */
-async function confirmPassword(caller: Caller, field: string, password: string): Promise<void> {
-  if (!(await passwordMatches(caller.passwordHash, password)))
+async function confirmPassword(db: Db, caller: Caller, field: string, password: string): Promise<void> {
+  if (!(await guess(db, { holding: caller.tokenHash }, () => passwordMatches(caller.passwordHash, password))))
     throw invalid(field, "This password is not right.");
 }
 
@@ -28,7 +30,7 @@ export const profileEndpoints: Endpoint[] = [
   ),
 
   endpoint(accountRoutes.changePassword, {}, async ({ db, caller, body }) => {
-    await confirmPassword(caller, "currentPassword", body.currentPassword);
+    await confirmPassword(db, caller, "currentPassword", body.currentPassword);
     const passwordHash = await hashPassword(body.newPassword);
     await db.transaction(async (tx) => {
       await tx.update(users).set({ passwordHash }).where(eq(users.id, caller.id));
@@ -39,7 +41,7 @@ export const profileEndpoints: Endpoint[] = [
   }),
 
   endpoint(accountRoutes.deleteMe, { changes: ["events"] }, async ({ db, caller, body }) => {
-    await confirmPassword(caller, "password", body.password);
+    await confirmPassword(db, caller, "password", body.password);
     await db.transaction(async (tx) => {
       await refuseIfLastAdmin(tx, caller.id);
       // Registering takes a share of this lock, so no new place can be taken from here on.

@@ -1,3 +1,9 @@
+CREATE TABLE "attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "centres" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -185,18 +191,23 @@ ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk"
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attempts_by_expiry" ON "attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "centres_by_name" ON "centres" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_user" ON "estimates" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "events_by_start" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_by_start" ON "events" USING btree ("starts_at","id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_by_end" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "events_featured" ON "events" USING btree ("starts_at","id","ends_at") WHERE featured;--> statement-breakpoint
 CREATE UNIQUE INDEX "letters_once" ON "letters" USING btree ("user_id","request_id");--> statement-breakpoint
 CREATE INDEX "letters_by_date" ON "letters" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "letters_by_status" ON "letters" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "magazines_by_date" ON "magazines" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "news_by_date" ON "news" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "news_featured" ON "news" USING btree ("published_at","id") WHERE featured;--> statement-breakpoint
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_by_event" ON "notices" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "podcasts_by_date" ON "podcasts" USING btree ("published_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "registrations_one_active" ON "registrations" USING btree ("user_id","event_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "registrations_by_user" ON "registrations" USING btree ("user_id","event_id");--> statement-breakpoint
 CREATE INDEX "registrations_queue" ON "registrations" USING btree ("event_id","status","arrival");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ("display_name","id");--> statement-breakpoint
