@@ -8,6 +8,7 @@ import { FolderInUseError } from "../operatorError";
  * The package is pinned: 1.6 crashes Node 20 as it loads.
  */
 export function lockFolder(folder: string): () => void {
+  fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
   const descriptor = fs.openSync(path.join(folder, "lock"), "a");
   if (!tryLock(descriptor)) {
     fs.closeSync(descriptor);

@@ -18,7 +18,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   });
 
   // The pool would apply the timeout to waiting one's turn too, and so fail a rush that is only long.
-  class PooledClient extends pg.Client {
+  class Connection extends pg.Client {
     constructor() {
       super({ ...settings, connectionTimeoutMillis: 10_000 });
       clients.add(this);
@@ -33,7 +33,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   const onConnection = builtOnce((client: pg.PoolClient): Db => drizzle(client, DRIZZLE_OPTIONS));
 
   function lane(max: number): Db {
-    const pool = new pg.Pool({ Client: PooledClient, max }).on("error", () => undefined);
+    const pool = new pg.Pool({ Client: Connection, max }).on("error", () => undefined);
     pools.push(pool);
 
     async function borrow<T>(work: (client: pg.PoolClient) => Promise<T>): Promise<T> {
