@@ -22,6 +22,10 @@ function hasStarted(event: EventRow): boolean {
   return event.startsAt.getTime() <= Date.now();
 }
 
+function hasEnded(event: EventRow): boolean {
+  return event.endsAt.getTime() <= Date.now();
+}
+
 async function setCounts(
   tx: Db,
   event: EventRow,
@@ -72,7 +76,7 @@ export async function takePlace(
 /** Gives free places to those who have waited longest. Nobody is told of a place at an event that is over. */
 export async function fillPlaces(tx: Db, event: EventRow): Promise<EventRow> {
   const promoted = Math.min(event.waitlistCount, (event.capacity ?? Infinity) - event.registeredCount);
-  if (promoted <= 0 || event.endsAt.getTime() <= Date.now()) return event;
+  if (promoted <= 0 || hasEnded(event)) return event;
 
   const longestWaiting = inArray(
     registrations.id,
@@ -105,10 +109,12 @@ export async function giveUpPlace(tx: Db, event: EventRow, userId: string): Prom
   await fillPlaces(tx, await setCounts(tx, event, { [COUNTS[held.status]]: event[COUNTS[held.status]] - 1 }));
 }
 
+/** An event that has already been held is tidied away, not called off. */
 export function announceDeletion(tx: Db, event: EventRow): Promise<void> {
   return notify(tx, and(eq(registrations.eventId, event.id), isActive), {
     kind: "event_deleted",
-    title: "Event cancelled",
-    body: `${describe(event)} has been cancelled.`,
+    ...(hasEnded(event)
+      ? { title: "Past event removed", body: `${describe(event)} has been removed from the calendar.` }
+      : { title: "Event cancelled", body: `${describe(event)} has been cancelled.` }),
   });
 }
