@@ -1,3 +1,5 @@
+import { LIMITS } from "./limits";
+import { type AmountReading, formatNumber, parseAmount } from "./numbers";
 import type { ContributionRate, Period } from "./schemas/contribution";
 
 const PERIODS_A_YEAR: Record<Period, bigint> = { weekly: 52n, fortnightly: 26n, monthly: 12n, annual: 1n };
@@ -30,4 +32,11 @@ export function estimateContribution(
       ? scaled(rate.fixedAnnual ?? 0, 100) * PARTS
       : scaled(income, 100) * PERIODS_A_YEAR[period] * scaled(rate.percent, 1_000_000);
   return { annual: roundedDollars(annual, PARTS), monthly: roundedDollars(annual, PARTS * 12n) };
+}
+
+export function readIncome(text: string): AmountReading {
+  const reading = parseAmount(text);
+  return reading.value !== undefined && (reading.value < 0 || reading.value > LIMITS.income)
+    ? { problem: `Income must be between 0 and ${formatNumber(LIMITS.income)}` }
+    : reading;
 }

@@ -1,8 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import type { z } from "zod/v3";
 import { accountRoutes } from "@shared/routes/account";
-import type { resetInput, setUpInput, signInInput, signUpInput } from "@shared/schemas/account";
-import { beginSession, updateUser, useUser } from "@/stores/session";
+import type { resetInput, setUpInput, signInInput, signUpInput, User } from "@shared/schemas/account";
+import type { State } from "@shared/states";
+import { beginSession, updateUser, useSession, useUser } from "@/stores/session";
+import { setHomeState, useSettings } from "@/stores/settings";
 import { api } from "./api";
 import { privateKey } from "./keys";
 
@@ -22,16 +24,35 @@ export async function resetPassword(body: z.input<typeof resetInput>): Promise<v
   await beginSession(await api(accountRoutes.reset, { body }));
 }
 
-/** Picks up a name or role that was changed elsewhere. */
+function homeStates(): { onDevice: State | null; lastSynced: State | undefined } {
+  return {
+    onDevice: useSettings.getState().homeState,
+    lastSynced: useSession.getState().session?.user.homeState,
+  };
+}
+
+/** A home state chosen here is sent, even one chosen offline; otherwise one chosen elsewhere is taken up. */
+async function syncAccount(): Promise<User> {
+  const { onDevice, lastSynced } = homeStates();
+  const account =
+    onDevice && onDevice !== lastSynced
+      ? await api(accountRoutes.updateMe, { body: { homeState: onDevice } })
+      : await api(accountRoutes.me);
+  const since = homeStates();
+  const untouched = since.onDevice === onDevice && since.lastSynced === lastSynced;
+  if (untouched && account.homeState !== onDevice) setHomeState(account.homeState);
+  updateUser(account);
+  return account;
+}
+
+/** Keeps the name, role and home state in step with the server. */
 export function useFreshAccount(): void {
   const user = useUser();
+  const homeState = useSettings((settings) => settings.homeState);
   useQuery({
-    queryKey: privateKey(user?.id, "account"),
+    queryKey: privateKey(user?.id, "account", homeState),
     enabled: user !== null,
-    queryFn: async () => {
-      const account = await api(accountRoutes.me);
-      updateUser(account);
-      return account;
-    },
+    staleTime: 0,
+    queryFn: syncAccount,
   });
 }

@@ -3,6 +3,7 @@ import type { Session, User } from "@shared/schemas/account";
 import { deviceStorage } from "@/lib/deviceStorage";
 import { deviceStore } from "@/lib/deviceStore";
 import { readToken, writeToken } from "@/platform/tokenStorage";
+import { setHomeState, useSettings, visitState } from "./settings";
 
 interface SessionState {
   session: Session | null;
@@ -26,8 +27,12 @@ export async function loadSession(): Promise<void> {
   useSession.setState({ session: token && user ? { token, user } : null });
 }
 
+/** The account brings its home state. The prayer times stay with the state that this device was showing. */
 export async function beginSession(session: Session): Promise<void> {
   await writeToken(session.token);
+  const { homeState, visitingState } = useSettings.getState();
+  setHomeState(session.user.homeState);
+  visitState(visitingState ?? homeState);
   useStoredUser.setState({ user: session.user });
   useSession.setState({ session, expired: false });
 }
