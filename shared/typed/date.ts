@@ -3,6 +3,12 @@ import { plainText } from "./plainText";
 export const DATE_ORDERS = ["dmy", "mdy", "ymd"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+export const DATE_ORDER_NAMES: Record<DateOrder, string> = {
+  dmy: "Day, month, year",
+  mdy: "Month, day, year",
+  ymd: "Year, month, day",
+};
+
 export const MONTH_NAMES = [
   "January",
   "February",
