@@ -7,7 +7,7 @@ import { memberRoutes, tabRoutes } from "./memberRoutes";
 const HEAD_START_MS = 1200;
 
 const Notifications = deferred(
-  async () => (await import("@/hooks/notifications/Notifications")).Notifications,
+  async () => (await import("@/screens/notifications/Notifications")).Notifications,
   {
     // It draws nothing, so neither does its wait or its failure.
     frame: () => <></>,

@@ -1,3 +1,0 @@
-export function Notifications(): null {
-  return null;
-}
