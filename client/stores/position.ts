@@ -28,10 +28,15 @@ export function isStale(fix: Fix, now: number): boolean {
   return now - fix.takenAt > STALE_AFTER;
 }
 
+export function recentFix(): Fix | null {
+  const { fix } = usePositionStore.getState();
+  return fix && !isStale(fix, Date.now()) ? fix : null;
+}
+
 let latestAttempt = 0;
 let asking = false;
 
-/** Settles once there is a new position, a refusal, or no more patience. */
+/** Settles once there is a recent position, a refusal, or no more patience. */
 async function locate(findAccess: () => Promise<Access>): Promise<void> {
   const attempt = ++latestAttempt;
   const report = (change: Partial<Position>): void => {
@@ -47,10 +52,6 @@ async function locate(findAccess: () => Promise<Access>): Promise<void> {
   if (access !== "allowed") return report({ status: access, fix: null });
 
   report({ status: "locating" });
-  lastKnownFix().then(
-    (fix) => fix && fix.takenAt > (usePositionStore.getState().fix?.takenAt ?? 0) && report({ fix }),
-    () => undefined,
-  );
   await new Promise<void>((resolve) => {
     const finish = (change: Partial<Position>): void => {
       clearTimeout(timer);
@@ -58,6 +59,13 @@ async function locate(findAccess: () => Promise<Access>): Promise<void> {
       resolve();
     };
     const timer = setTimeout(() => finish({ status: "slow" }), PATIENCE);
+    lastKnownFix().then(
+      (fix) => {
+        if (fix && fix.takenAt > (usePositionStore.getState().fix?.takenAt ?? 0)) report({ fix });
+        if (recentFix()) resolve();
+      },
+      () => undefined,
+    );
     currentFix().then(
       (fix) => finish({ status: fix ? "found" : "denied", fix }),
       () => finish({ status: "slow" }),

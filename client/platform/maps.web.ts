@@ -1,0 +1,3 @@
+export function hasMap(): boolean {
+  return true;
+}

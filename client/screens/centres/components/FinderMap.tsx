@@ -1,0 +1,50 @@
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { LazyMap } from "@/components/map";
+import type { MapProps } from "@/components/map/types";
+import { measureFromMe } from "../basis";
+import { type Listing, pointsToFrame } from "../listing";
+
+interface Props extends Pick<
+  MapProps,
+  "origin" | "subject" | "chosenId" | "spotlight" | "onChoose" | "onOpen"
+> {
+  listing: Listing;
+  style: StyleProp<ViewStyle>;
+  /** Over the map's lower left corner, and there before the map has loaded. */
+  children: ReactNode;
+}
+
+const PAUSE_IN_TYPING = 250;
+
+export function FinderMap({ listing, origin = null, subject, style, children, ...map }: Props): ReactElement {
+  // During a search the map catches up at each pause, so that a keystroke never waits for it.
+  const [paused, setPaused] = useState({ listing, subject });
+  useEffect(() => {
+    const timer = setTimeout(() => setPaused({ listing, subject }), listing.searching ? PAUSE_IN_TYPING : 0);
+    return () => clearTimeout(timer);
+  }, [listing, subject]);
+  const shown = listing.searching ? paused : { listing, subject };
+
+  const pins = useMemo(
+    () =>
+      shown.listing.centres.map(({ id, name, lat, lng }, index) => ({ id, name, lat, lng, rank: index + 1 })),
+    [shown.listing],
+  );
+  const framed = useMemo(() => pointsToFrame(shown.listing, origin), [shown.listing, origin]);
+
+  return (
+    <View style={style}>
+      <LazyMap
+        label="Map of the centres"
+        subject={shown.subject}
+        onLocate={measureFromMe}
+        {...{ pins, framed, origin }}
+        {...map}
+      />
+      <View style={styles.corner}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ corner: { position: "absolute", left: 8, bottom: 8 } });
