@@ -1,4 +1,47 @@
-/** Returns a stop. */
+import { focusManager } from "@tanstack/react-query";
+import { STATES } from "@shared/states";
+import { isOffline, useConnectivity } from "@/lib/connectivity";
+import { keepAppOffline } from "@/platform/serviceWorker";
+import { useSettings } from "@/stores/settings";
+import { centresQuery } from "./centres";
+import { queryClient } from "./client";
+import { dashboardQuery } from "./dashboard";
+import { organisationQuery, pledgesQuery } from "./organisation";
+import { timetableQuery } from "./timetable";
+
+/** One at a time, so that a weak connection stays free for what the member asks for. */
+function offlineReads(): (() => Promise<void>)[] {
+  return [
+    ...[null, useSettings.getState().homeState].map(
+      (state) => () => queryClient.prefetchQuery(dashboardQuery(state)),
+    ),
+    () => queryClient.prefetchQuery(organisationQuery),
+    () => queryClient.prefetchQuery(centresQuery),
+    () => queryClient.prefetchQuery(pledgesQuery),
+    ...STATES.map((state) => () => queryClient.prefetchQuery(timetableQuery(state))),
+  ];
+}
+
+/** Fetches what is needed offline: now, and on each return to the foreground or the network. Returns a stop. */
 export function prefetchForOffline(): () => void {
-  return () => undefined;
+  let stopped = false;
+  let running = false;
+
+  async function fetchAll(): Promise<void> {
+    if (running) return;
+    running = true;
+    keepAppOffline();
+    for (const read of offlineReads()) if (!stopped && useConnectivity.getState().connected) await read();
+    running = false;
+  }
+
+  const stops = [
+    focusManager.subscribe((focused) => focused && void fetchAll()),
+    useConnectivity.subscribe((now, before) => isOffline(before) && !isOffline(now) && void fetchAll()),
+  ];
+  void fetchAll();
+  return () => {
+    stopped = true;
+    for (const stop of stops) stop();
+  };
 }

@@ -1,4 +1,4 @@
-import { calendarDay, DAY, HOUR, MINUTE, offsetOf, offsetText } from "./wallClock";
+import { calendarDay, DAY, HOUR, MINUTE, offsetOf, offsetText, SECOND } from "./wallClock";
 
 const ZONE_LABELS: Record<number, string> = {
   480: "AWST",
@@ -41,4 +41,11 @@ export function formatAge(instant: number, now: number): string {
   if (age < DAY) return `${Math.floor(age / HOUR)} h ago`;
   const days = Math.floor(age / DAY);
   return days === 1 ? "1 day ago" : `${days} days ago`;
+}
+
+/** Hours, minutes and seconds to go, two digits each. A part of a second counts whole, so zero means now. */
+export function countdownParts(until: number, now: number): [string, string, string] {
+  const seconds = Math.max(0, Math.ceil((until - now) / SECOND));
+  const padded = (value: number): string => String(Math.floor(value)).padStart(2, "0");
+  return [padded(seconds / 3600), padded((seconds / 60) % 60), padded(seconds % 60)];
 }

@@ -5,7 +5,8 @@ import type { ZoneOffset } from "../schemas/prayerDay";
 // Only the utc plugin: the timezone plugin reads Intl parts that Hermes splits wrongly.
 dayjs.extend(utc);
 
-export const MINUTE = 60_000;
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 

@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { PRAYER_NAMES } from "@shared/schemas/prayerDay";
+import { formatClock, zoneLabel } from "@shared/time/format";
+import type { NextPrayer } from "@shared/time/nextPrayer";
+import { isFriday } from "@shared/time/wallClock";
+import { AppText } from "@/components/AppText";
+import { Touchable } from "@/components/Touchable";
+import { textUnits } from "@/theme";
+import { useHomeNavigation } from "../navigation";
+import { Countdown } from "./Countdown";
+import { DayTimes } from "./DayTimes";
+import { Ring } from "./Ring";
+import { Sky } from "./Sky";
+
+interface Props {
+  next: NextPrayer;
+  today: string;
+}
+
+function describe({ prayer, day }: NextPrayer, today: string): string {
+  if (day.date !== today) return "Tomorrow";
+  return prayer === "dhuhr" && isFriday(today) ? "Jumu'ah" : PRAYER_NAMES[prayer].english;
+}
+
+export function NextPrayerFace({ next, today }: Props): ReactElement {
+  const navigation = useHomeNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const dial = width < 350 ? 92 : width < 380 ? 120 : 136;
+  const open = (): void => navigation.navigate("Prayers");
+  return (
+    // A finger may land anywhere. Keyboards and screen readers get the name alone as the button, since it holds still.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={open}
+      style={({ pressed }) => [styles.face, pressed && styles.pressed]}
+    >
+      <View style={styles.top}>
+        <View
+          style={[
+            styles.words,
+            { flexBasis: textUnits(156 * fontScale), maxWidth: textUnits(210 * fontScale) },
+          ]}
+        >
+          <Touchable accessibilityHint="Opens prayer times" onPress={open}>
+            <View style={styles.name}>
+              <AppText variant="display">{PRAYER_NAMES[next.prayer].name}</AppText>
+              <AppText variant="caption" colour="textMuted">
+                {describe(next, today)}
+              </AppText>
+            </View>
+            <AppText variant="section" colour="greenText" style={styles.time}>
+              {formatClock(next.day[next.prayer])} {zoneLabel(next.offsetMinutes)}
+            </AppText>
+          </Touchable>
+          <Countdown until={next.at} />
+        </View>
+        <View style={[styles.dial, { width: dial, height: dial }]}>
+          <Sky prayer={next.prayer} size={Math.round(dial * 0.4) * 2} />
+          <Ring since={next.since} until={next.at} />
+        </View>
+      </View>
+      <DayTimes next={next} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flexGrow: 1, justifyContent: "space-between", gap: 8 },
+  pressed: { opacity: 0.7 },
+  top: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
+  },
+  words: { flexGrow: 1, flexShrink: 1, gap: 8, marginRight: 0 },
+  name: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
+  time: { lineHeight: textUnits(24), fontVariant: ["tabular-nums"] },
+  dial: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,64 @@
+// The service worker itself. It runs in the browser; serviceWorker.ts bundles it.
+import { cacheNames, clientsClaim } from "workbox-core";
+import { ExpirationPlugin } from "workbox-expiration";
+import {
+  createHandlerBoundToURL,
+  getCacheKeyForURL,
+  precacheAndRoute,
+  type PrecacheEntry,
+} from "workbox-precaching";
+import { NavigationRoute, registerRoute } from "workbox-routing";
+import { CacheFirst } from "workbox-strategies";
+
+declare const RELEASE_FILES: PrecacheEntry[];
+declare const self: {
+  skipWaiting(): Promise<void>;
+  addEventListener(
+    type: "install",
+    listener: (event: { waitUntil(work: Promise<void>): void }) => void,
+  ): void;
+};
+
+const RETIRED = "retired-code";
+const MOST_RETIRED = 200;
+const MOST_PICTURES = 150;
+
+/** A tab that is open stays on its release, and may yet ask for files that this one is about to delete. */
+async function retireOutgoingFiles(): Promise<void> {
+  const [outgoing, retired] = await Promise.all([caches.open(cacheNames.precache), caches.open(RETIRED)]);
+  for (const request of await outgoing.keys()) {
+    // A key with a query belongs to a file without a hash in its name, which this release replaces.
+    if (new URL(request.url).search || getCacheKeyForURL(request.url)) continue;
+    const response = await outgoing.match(request);
+    if (response) await retired.put(request, response);
+  }
+  for (const oldest of (await retired.keys()).slice(0, -MOST_RETIRED)) await retired.delete(oldest);
+}
+
+// A release takes over once all its files are stored. No tab is reloaded: each gets it when next opened.
+self.addEventListener("install", (event) =>
+  event.waitUntil(retireOutgoingFiles().then(() => self.skipWaiting())),
+);
+clientsClaim();
+
+precacheAndRoute(RELEASE_FILES);
+
+// As on the server, any other path without an extension is a screen.
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL("/index.html"), {
+    denylist: [/^\/(api|media)(\/|\?|$)/, /^[^?]*\.\w+(\?|$)/],
+  }),
+);
+
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith("/media/pictures/"),
+  new CacheFirst({
+    cacheName: "pictures",
+    plugins: [new ExpirationPlugin({ maxEntries: MOST_PICTURES, purgeOnQuotaError: true })],
+  }),
+);
+
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && !/^\/(api|media)\//.test(url.pathname) && url.pathname.includes("."),
+  async ({ request }) => (await caches.match(request, { cacheName: RETIRED })) ?? fetch(request),
+);
