@@ -62,5 +62,5 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: 12,
   },
   side: { minWidth: TOUCH, minHeight: TOUCH },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));
