@@ -1,7 +1,6 @@
 import { formatCount } from "./numbers";
 import type { CommunityEvent } from "./schemas/event";
 import { formatDay, formatVenueTime } from "./time/format";
-import { dateAt, daysBetween, offsetOf } from "./time/wallClock";
 
 type Span = Pick<CommunityEvent, "startsAt" | "endsAt">;
 export type EventTiming = "Happening now" | "Today" | "Tomorrow";
@@ -24,8 +23,8 @@ export function isUnderWay(event: Span, now: number): boolean {
 /** By the venue's calendar, wherever the device is. Null for an event that is further off, or over. */
 export function eventTiming(event: CommunityEvent, now: number): EventTiming | null {
   if (hasStarted(event, now)) return hasEnded(event, now) ? null : "Happening now";
-  const days = daysBetween(dateAt(now, offsetOf(event.startsAt)), event.startsAt.slice(0, 10));
-  return days === 0 ? "Today" : days === 1 ? "Tomorrow" : null;
+  if (now >= Date.parse(event.dayStartsAt)) return "Today";
+  return now >= Date.parse(event.dayBeforeStartsAt) ? "Tomorrow" : null;
 }
 
 /** "Sat 3 Apr · 6:30 pm AEDT", from an ISO time at the venue. */

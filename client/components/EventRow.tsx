@@ -36,16 +36,18 @@ export function EventRow({ event, status, onPress }: Props): ReactElement {
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={3} style={styles.title}>
+        <AppText variant="strong" numberOfLines={4} style={styles.title}>
           {event.title}
         </AppText>
         <AppText variant="detail" colour="textMuted">
           {underWay
             ? `Until ${formatVenueMoment(event.endsAt)}`
             : `${weekday} ${formatVenueTime(event.startsAt)}`}
+          {" · "}
+          {EVENT_TYPE_NAMES[event.type]}
         </AppText>
         <AppText variant="detail" colour="textMuted" numberOfLines={2}>
-          {EVENT_TYPE_NAMES[event.type]} · {event.venueName}, {event.state}
+          {event.state} · {event.venueName}
         </AppText>
         {(timing ?? mine ?? places) && (
           <View style={styles.badges}>

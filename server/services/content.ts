@@ -1,15 +1,26 @@
 import { gt, lte, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { CommunityEvent } from "@shared/schemas/event";
+import type { Zone } from "@shared/states";
+import { addDays, HOUR, offsetText } from "@shared/time/wallClock";
 import { events } from "../db/schema";
-import { isoInZone } from "./zones";
+import { isoInZone, zoneOffsetAt } from "./zones";
 
 export type EventRow = typeof events.$inferSelect;
 
+/** Midnight at UTC+11 falls between 9 pm and midnight across Australia, hours before any clock change. */
+function startOfDay(date: string, zone: Zone): string {
+  return `${date}T00:00:00${offsetText(zoneOffsetAt(zone, Date.parse(date) - 11 * HOUR))}`;
+}
+
 export function presentEvent(row: EventRow): CommunityEvent {
+  const startsAt = isoInZone(row.startsAt, row.timezone);
+  const date = startsAt.slice(0, 10);
   return {
     ...row,
-    startsAt: isoInZone(row.startsAt, row.timezone),
+    startsAt,
+    dayStartsAt: startOfDay(date, row.timezone),
+    dayBeforeStartsAt: startOfDay(addDays(date, -1), row.timezone),
     endsAt: isoInZone(row.endsAt, row.timezone),
     placesLeft: row.capacity === null ? null : Math.max(0, row.capacity - row.registeredCount),
   };

@@ -50,6 +50,9 @@ export const event = z.object({
   state,
   startsAt: z.string(),
   endsAt: z.string(),
+  /** The venue's midnights that begin the event's first day and the day before, which a clock change can move. */
+  dayStartsAt: z.string(),
+  dayBeforeStartsAt: z.string(),
   timezone: choice(ZONES),
   venueName: z.string(),
   lat: z.number(),

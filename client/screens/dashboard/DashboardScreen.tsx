@@ -75,7 +75,7 @@ export function DashboardScreen(): ReactElement {
           <InlineMessage text={refused ? "Couldn't refresh just now, so this may be out of date." : null} />
           <Travelling />
         </Greeting>
-        <View style={[columnStyle(), styles.column]}>
+        <View style={styles.column}>
           <PrayerCard data={timetable.data} error={timetable.error} refetch={timetable.refetch} />
           {settled && <TravelOffer />}
           <Shortcuts />
@@ -101,5 +101,5 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.header,
   },
   page: { flexGrow: 1, backgroundColor: colours.page },
-  column: { marginTop: -OVERLAP, paddingTop: 0, paddingBottom: GUTTER * 1.5 },
+  column: { ...columnStyle(), marginTop: -OVERLAP, paddingTop: 0, paddingBottom: GUTTER * 1.5 },
 }));

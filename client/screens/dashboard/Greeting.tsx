@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Timetable } from "@shared/schemas/prayerDay";
 import { formatDay } from "@shared/time/format";
 import { formatHijri } from "@shared/time/hijri";
@@ -77,23 +77,17 @@ export function Greeting({ timetable, refreshing, onRefresh, children }: Props):
   const { header, headerEnd } = useColours();
   const navigation = useHomeNavigation();
   const user = useUser();
+const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <LinearGradient colors={[header, headerEnd]} style={StyleSheet.absoluteFill} />
       <Lattice opacity={0.2} />
       <LinearGradient colors={[header, `${header}00`]} style={StyleSheet.absoluteFill} />
-      <View style={[columnStyle(), styles.column]}>
+      <View style={styles.column}>
         <View style={styles.row}>
-          <View style={styles.words}>
+          <View style={[styles.words, { flexBasis: textUnits(130 * fontScale) }]}>
             <AppText variant="title" colour="onHeader" heading={1} numberOfLines={3} style={styles.greeting}>
-              {user ? (
-                <>
-                  <AppText colour="onHeaderMuted">Assalamu alaikum,{"\n"}</AppText>
-                  {user.displayName}
-                </>
-              ) : (
-                "Assalamu alaikum"
-              )}
+              <AppText colour="onHeaderMuted">Assalamu alaikum,{"\n"}</AppText>{user?.displayName ?? "Welcome"}
             </AppText>
           </View>
           <View style={styles.actions}>
@@ -127,9 +121,9 @@ const useStyles = themedStyles((colours) => ({
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
   },
-  column: { paddingTop: 14, paddingBottom: OVERLAP + 12, gap: 8 },
-  row: { flexDirection: "row", alignItems: "center", gap: 8 },
-  words: { flex: 1, paddingLeft: GUTTER / 4 },
+  column: { ...columnStyle(), paddingTop: 14, paddingBottom: OVERLAP + 12, gap: 8 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+  words: { flexGrow: 1, flexShrink: 1, paddingLeft: GUTTER / 4 },
   greeting: { lineHeight: textUnits(26) },
   actions: { flexDirection: "row", alignItems: "center", gap: 8 },
   dates: { minHeight: textUnits(20), marginTop: -6, paddingLeft: GUTTER / 4 },

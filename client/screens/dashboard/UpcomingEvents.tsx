@@ -2,18 +2,16 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import type { Dashboard } from "@shared/schemas/dashboard";
 import type { State } from "@shared/states";
-import { Chip } from "@/components/Chip";
 import { EventRow } from "@/components/EventRow";
-import { Skeleton } from "@/components/Loading";
 import { QueryView } from "@/components/QueryView";
 import { RowGroup } from "@/components/RowGroup";
 import { StateMessage } from "@/components/StateMessage";
 import { useMyRegistrations } from "@/queries/registrations";
-import { useHomeState } from "@/stores/settings";
-import { textUnits } from "@/theme";
+import { HomeOnlySwitch } from "./HomeOnlySwitch";
 import { useHomeNavigation, useOpenItem } from "./navigation";
 import { usePreferences } from "./preferences";
 import { Section } from "./Section";
+import { RowsSkeleton } from "./skeletons";
 import { useUnended } from "./useUnended";
 
 interface Props {
@@ -22,11 +20,10 @@ interface Props {
   state: State | null;
 }
 
-const narrow = (homeEventsOnly: boolean): void => usePreferences.setState({ homeEventsOnly });
+const widen = (): void => usePreferences.setState({ homeEventsOnly: false });
 
 export function UpcomingEvents({ query, state }: Props): ReactElement {
   const navigation = useHomeNavigation();
-  const home = useHomeState();
   const registrations = useMyRegistrations();
   const events = useUnended(query.data?.upcoming ?? [], query.refetch);
   const [myNext] = useUnended(registrations.data?.map(({ event }) => event) ?? []);
@@ -37,10 +34,10 @@ export function UpcomingEvents({ query, state }: Props): ReactElement {
     <Section
       title="Upcoming events"
       testID="upcoming-events"
-      control={<Chip label={`${home} only`} chosen={state !== null} onPress={() => narrow(state === null)} />}
+      control={<HomeOnlySwitch />}
       seeAll={{ spokenLabel: "See all events", onPress: () => navigation.navigate("Events") }}
     >
-      <QueryView query={query} compact skeleton={<Skeleton height={textUnits(290)} />}>
+      <QueryView query={query} compact skeleton={<RowsSkeleton count={3} height={104} />}>
         {() =>
           events.length === 0 ? (
             <StateMessage
@@ -48,7 +45,7 @@ export function UpcomingEvents({ query, state }: Props): ReactElement {
               icon="calendar-outline"
               message={state ? `No upcoming events in ${state}` : "No upcoming events"}
               hint={state ? undefined : "New gatherings will appear here."}
-              action={state ? { label: "All states", onPress: () => narrow(false) } : undefined}
+              action={state ? { label: "All states", onPress: widen } : undefined}
             />
           ) : (
             <RowGroup>

@@ -7,13 +7,13 @@ import { useClock } from "@/hooks/useClock";
 /** Drops events as they end, since a stored copy outlives them, and asks for those that take their place. */
 export function useUnended<T extends CommunityEvent | { id: string }>(
   items: T[],
-  refetch?: () => unknown,
+  refetch?: (options: { cancelRefetch: boolean }) => unknown,
 ): T[] {
   const ended = useClock(MINUTE, (now) =>
     items.flatMap((item) => ("endsAt" in item && hasEnded(item, now) ? item.id : [])).join(),
   );
   useEffect(() => {
-    if (ended) refetch?.();
+    if (ended) refetch?.({ cancelRefetch: false });
   }, [ended, refetch]);
   return items.filter((item) => !ended.includes(item.id));
 }

@@ -46,7 +46,7 @@ export function CarouselFrame({ at, stops, onMove, children }: Props): ReactElem
 }
 
 export const { row: ROW } = StyleSheet.create({
-  row: { flexDirection: "row", alignSelf: "flex-start", gap: GAP, paddingHorizontal: GUTTER },
+  row: { flexDirection: "row", gap: GAP, paddingHorizontal: GUTTER },
 });
 
 // A browser scrolls a "hidden" box to show what has the focus, which would add to the row's own slide.

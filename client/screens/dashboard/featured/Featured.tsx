@@ -8,6 +8,7 @@ import { QueryView } from "@/components/QueryView";
 import { StateMessage } from "@/components/StateMessage";
 import { useOpenItem } from "../navigation";
 import { Section } from "../Section";
+import { SectionSkeleton } from "../skeletons";
 import { useUnended } from "../useUnended";
 import { CarouselFrame, ROW } from "./CarouselFrame";
 import { FeaturedCard } from "./FeaturedCard";
@@ -21,11 +22,11 @@ interface Props {
 
 /** The same cards, turned by the arrows alone, until the code for gestures has come. */
 function StillCarousel({ items, chosen, choose, onOpen }: CarouselProps): ReactElement {
-  const { cardWidth, stops } = useTrack(items.length);
+  const { cardWidth, length, stops } = useTrack(items.length);
   const at = Math.min(chosen, stops.length - 1);
   return (
     <CarouselFrame at={at} stops={stops.length} onMove={choose}>
-      <View style={[ROW, { transform: [{ translateX: -(stops[at] ?? 0) }] }]}>
+      <View style={[ROW, { width: length, transform: [{ translateX: -(stops[at] ?? 0) }] }]}>
         {items.map((item, index) => (
           <FeaturedCard
             key={item.id}
@@ -50,9 +51,9 @@ export function Featured({ query, settled }: Props): ReactElement {
   const open = useOpenItem(query.dataUpdatedAt);
   const [chosen, choose] = useState(0);
   const Row = settled && items.length > 1 ? Carousel : StillCarousel;
-  return (
-    <Section title="Featured" testID="featured">
-      <QueryView query={query} compact skeleton={<Skeleton height={CARD_HEIGHT} />}>
+  if (query.isPending) return <SectionSkeleton testID="featured"><Skeleton height={CARD_HEIGHT} /></SectionSkeleton>;
+return (<Section title="Featured" testID="featured">
+      <QueryView query={query} compact >
         {() =>
           items.length === 0 ? (
             <StateMessage

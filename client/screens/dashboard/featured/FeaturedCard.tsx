@@ -62,17 +62,14 @@ export function FeaturedCard({ item, index, width, ...press }: Props): ReactElem
           {item.kind === "news" ? "News" : item.type === "other" ? "Event" : EVENT_TYPE_NAMES[item.type]}
         </AppText>
       </View>
-      <View>
-        <LinearGradient colors={[SCENERY.shade[0], SCENERY.shade[1]]} style={styles.fade} />
-        <LinearGradient colors={[SCENERY.shade[1], SCENERY.shade[2]]} style={styles.words}>
-          <AppText variant="section" colour="onHeader" numberOfLines={3} style={styles.title}>
-            {item.title}
-          </AppText>
-          <AppText variant="detail" style={styles.detail}>
-            {detail}
-          </AppText>
-        </LinearGradient>
-      </View>
+      <LinearGradient colors={SCENERY.shade} locations={[0, 0.4, 1]} style={styles.words}>
+        <AppText variant="section" colour="onHeader" numberOfLines={3} style={styles.title}>
+          {item.title}
+        </AppText>
+        <AppText variant="detail" style={styles.detail}>
+          {detail}
+        </AppText>
+      </LinearGradient>
     </Touchable>
   );
 }
@@ -101,8 +98,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.gold,
   },
   kindName: { flexShrink: 1, fontWeight: "700" },
-  fade: { height: 56 },
-  words: { gap: 2, paddingHorizontal: 14, paddingBottom: 12 },
+  words: { gap: 2, paddingTop: textUnits(52), paddingHorizontal: 14, paddingBottom: 12 },
   title: { lineHeight: textUnits(24) },
   detail: { color: SCENERY.goldOnDark },
 }));

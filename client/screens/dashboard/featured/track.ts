@@ -18,6 +18,8 @@ export interface CarouselProps {
 
 export interface Track {
   cardWidth: number;
+/** The whole row, with its margins. */
+length: number;
   /** How many whole cards are in view. */
   abreast: number;
   /** How far the row has slid at each resting place. The last leaves no gap after the last card. */
@@ -28,11 +30,12 @@ export function layOutTrack(count: number, viewWidth: number): Track {
   const abreast = Math.min(count, viewWidth >= TWO_ABREAST_FROM ? 2 : 1);
   const room = count > abreast ? viewWidth - GUTTER - GAP - PEEK : viewWidth - 2 * GUTTER;
   const cardWidth = Math.floor((room - (abreast - 1) * GAP) / abreast);
-  const end = Math.max(0, count * (cardWidth + GAP) - GAP + 2 * GUTTER - viewWidth);
+  const length = count * (cardWidth + GAP) - GAP + 2 * GUTTER;
+const end = Math.max(0, length - viewWidth);
   const stops = Array.from({ length: count - abreast + 1 }, (_, index) =>
     Math.min(end, index * (cardWidth + GAP)),
   );
-  return { cardWidth, abreast, stops };
+  return { cardWidth, length, abreast, stops };
 }
 
 /** From the window and not from a measurement, so that the first frame is already right. */

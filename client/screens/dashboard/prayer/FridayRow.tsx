@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { clockState } from "@shared/geo/clockState";
 import { formatClock } from "@shared/time/format";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -26,7 +27,9 @@ export function FridayRow(): ReactElement {
       <Icon name="people-outline" colour="goldText" />
       <View style={styles.words}>
         <AppText variant="label" colour="goldText">
-          {centre?.fridayTime ? `Jumu'ah at ${formatClock(centre.fridayTime)}` : "Jumu'ah today"}
+          {centre?.fridayTime
+            ? `Friday prayer at ${formatClock(centre.fridayTime)}${clockState(centre) === state ? "" : " local time"}`
+            : "Jumu'ah today"}
         </AppText>
         <AppText variant="caption" colour="goldText" numberOfLines={2}>
           {centre ? `${centre.name}, ${centre.state}` : "See the centres' Friday times"}

@@ -18,6 +18,12 @@ interface Props {
   today: string;
 }
 
+const ROOMY_FROM = 600;
+
+export function dialSize(windowWidth: number): number {
+return windowWidth < 350 ? 88 : windowWidth < 380 ? 116 : 136;
+}
+
 function describe({ prayer, day }: NextPrayer, today: string): string {
   if (day.date !== today) return "Tomorrow";
   return prayer === "dhuhr" && isFriday(today) ? "Jumu'ah" : PRAYER_NAMES[prayer].english;
@@ -26,7 +32,8 @@ function describe({ prayer, day }: NextPrayer, today: string): string {
 export function NextPrayerFace({ next, today }: Props): ReactElement {
   const navigation = useHomeNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const dial = width < 350 ? 92 : width < 380 ? 120 : 136;
+  const dial = dialSize(width);
+const roomy = width >= ROOMY_FROM * fontScale;
   const open = (): void => navigation.navigate("Prayers");
   return (
     // A finger may land anywhere. Keyboards and screen readers get the name alone as the button, since it holds still.
@@ -40,7 +47,7 @@ export function NextPrayerFace({ next, today }: Props): ReactElement {
         <View
           style={[
             styles.words,
-            { flexBasis: textUnits(156 * fontScale), maxWidth: textUnits(210 * fontScale) },
+            roomy && styles.abreast, { flexBasis: textUnits(156 * fontScale) },
           ]}
         >
           <Touchable accessibilityHint="Opens prayer times" onPress={open}>
@@ -54,7 +61,7 @@ export function NextPrayerFace({ next, today }: Props): ReactElement {
               {formatClock(next.day[next.prayer])} {zoneLabel(next.offsetMinutes)}
             </AppText>
           </Touchable>
-          <Countdown until={next.at} />
+          <View style={{ width: textUnits(200 * fontScale), maxWidth: "100%" }}><Countdown until={next.at} /></View>
         </View>
         <View style={[styles.dial, { width: dial, height: dial }]}>
           <Sky prayer={next.prayer} size={Math.round(dial * 0.4) * 2} />
@@ -73,11 +80,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
-    gap: 8,
+    justifyContent: "center", columnGap: 12,
+    rowGap: 8,
   },
-  words: { flexGrow: 1, flexShrink: 1, gap: 8, marginRight: 0 },
-  name: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 8 },
+  abreast: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", paddingRight: 24 },
+name: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
   time: { lineHeight: textUnits(24), fontVariant: ["tabular-nums"] },
   dial: { alignItems: "center", justifyContent: "center" },
 });

@@ -1,18 +1,20 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Timetable } from "@shared/schemas/prayerDay";
 import { formatDay } from "@shared/time/format";
-import { isFriday } from "@shared/time/wallClock";
+import { todayIn } from "@shared/time/nextPrayer";
+import { dateAt, isFriday, MINUTE } from "@shared/time/wallClock";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Skeleton } from "@/components/Loading";
+import { useClock } from "@/hooks/useClock";
 import { useNextPrayer, useToday } from "@/hooks/useNextPrayer";
-import { GUTTER, RADIUS, textUnits } from "@/theme";
+import { GUTTER, textUnits } from "@/theme";
 import { useHomeNavigation } from "../navigation";
+import { PrayerSkeleton } from "../skeletons";
 import { FridayRow } from "./FridayRow";
-import { NextPrayerFace } from "./NextPrayerFace";
+import { dialSize, NextPrayerFace } from "./NextPrayerFace";
 import { Sky } from "./Sky";
 import { StatePicker } from "./StatePicker";
 
@@ -22,11 +24,6 @@ interface AbsenceProps {
   message: string;
   hint?: string;
   action: { label: string; onPress(): void };
-}
-
-/** Every form of the card is this high, so nothing below it moves as one gives way to another. */
-function Body({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.body}>{children}</View>;
 }
 
 function Absence({ message, hint, action }: AbsenceProps): ReactElement {
@@ -54,30 +51,30 @@ function Times({ timetable, retry }: { timetable: Timetable; retry: AbsenceProps
   const today = useToday(timetable);
   return (
     <>
-      <Body>
-        {next.kind === "next" ? (
-          <NextPrayerFace next={next} today={today} />
-        ) : next.kind === "unpublished" ? (
-          <Absence
-            message="Timetable not yet published"
-            hint={`${timetable.state} has no times for ${formatDay(next.date)} yet.`}
-            action={{ label: "See other days", onPress: () => navigation.navigate("Prayers") }}
-          />
-        ) : (
-          <Absence
-            message="Times not saved on this device"
-            hint={`Connect to get those for ${formatDay(next.date)}.`}
-            action={retry}
-          />
-        )}
-      </Body>
-      {isFriday(today) && <FridayRow />}
+      {next.kind === "next" ? (
+        <NextPrayerFace next={next} today={today} />
+      ) : next.kind === "unpublished" ? (
+        <Absence
+          message="Timetable not yet published"
+          hint={`${timetable.state} has no times for ${formatDay(next.date)} yet.`}
+          action={{ label: "See other days", onPress: () => navigation.navigate("Prayers") }}
+        />
+      ) : (
+        <Absence
+          message="Times not saved on this device"
+          hint={`Connect to get those for ${formatDay(next.date)}.`}
+          action={retry}
+        />
+      )}
     </>
   );
 }
 
 export function PrayerCard({ data, error, refetch }: Query): ReactElement {
-  const retry = { label: "Retry", onPress: () => void refetch() };
+  // Until the state's offsets have come, Canberra's winter time is a close enough guess to hold the row's place.
+  const friday = useClock(MINUTE, (now) => isFriday(data ? todayIn(data, now) : dateAt(now, 600)));
+  const dial = dialSize(useWindowDimensions().width);
+const retry = { label: "Retry", onPress: () => void refetch() };
   return (
     <Card testID="next-prayer" style={styles.card}>
       <View style={styles.head}>
@@ -86,27 +83,27 @@ export function PrayerCard({ data, error, refetch }: Query): ReactElement {
         </AppText>
         <StatePicker />
       </View>
-      {data ? (
-        <Times timetable={data} retry={retry} />
-      ) : (
-        <Body>
-          {error ? (
-            <Absence message="Prayer times could not be loaded" hint={error.message} action={retry} />
-          ) : (
-            <Skeleton height={textUnits(HEIGHT)} radius={RADIUS.chip} />
-          )}
-        </Body>
-      )}
+      <View style={styles.body}>
+        {data ? (
+          <Times timetable={data} retry={retry} />
+        ) : error ? (
+          <Absence message="Prayer times could not be loaded" hint={error.message} action={retry} />
+        ) : (
+          <PrayerSkeleton dial={dial} />
+        )}
+      </View>
+      {friday && (data || !error) && <FridayRow />}
     </Card>
   );
 }
 
-const HEIGHT = 204;
+
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8, borderRadius: 22 },
   head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
   eyebrow: { fontWeight: "700", letterSpacing: 1, textTransform: "uppercase" },
-  body: { minHeight: textUnits(HEIGHT) },
+  // Every form of the card is this high, so nothing below it moves as one gives way to another.
+body: { minHeight: textUnits(204) },
   absence: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 6 },
 });

@@ -21,10 +21,10 @@ const STARS = [
 
 /** Where the sun stands at each time: x, y and radius. It rises on the left. */
 const SUNS: Partial<Record<Prayer, [number, number, number]>> = {
-  sunrise: [33, 68, 12],
+  sunrise: [32, 62, 11],
   dhuhr: [50, 23, 9],
   asr: [68, 37, 9],
-  maghrib: [67, 69, 12],
+  maghrib: [68, 63, 11],
 };
 
 /** A round picture of a mosque under the sky of a prayer's hour. */
