@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { calculation } from "../schemas/calculation";
+import { draft } from "../schemas/calculation";
 import { centreInput } from "../schemas/centre";
 import { state } from "../schemas/common";
 import {
@@ -10,7 +10,6 @@ import {
   timetablePreview,
   year,
 } from "../schemas/importPreview";
-import { STATES } from "../states";
 import { route } from "./route";
 
 const preview = { method: "POST", access: "admin" } as const;
@@ -29,7 +28,7 @@ export const importRoutes = {
     ...preview,
     path: "/admin/imports/prayer-days/draft",
     summary: "Calculate a year at each state's capital, and save nothing",
-    body: calculation.extend({ states: z.array(state).min(1).max(STATES.length), year }),
+    body: draft,
     output: timetablePreview,
   }),
   previewCentres: route({

@@ -1,5 +1,7 @@
 import { z } from "zod/v3";
-import { choice, wholeNumber } from "./common";
+import { STATES } from "../states";
+import { choice, state, wholeNumber } from "./common";
+import { year } from "./importPreview";
 
 /** Named as the adhan library names them. */
 export const METHODS = [
@@ -25,8 +27,9 @@ export const METHOD_NAMES: Record<Method, string> = {
   Turkey: "Turkey (18°, 17°)",
 };
 
-export const MOST_ADJUSTMENT_MINUTES = 120;
-const minutes = wholeNumber(-MOST_ADJUSTMENT_MINUTES, MOST_ADJUSTMENT_MINUTES).optional();
+const MOST_ADJUSTMENT_MINUTES = 120;
+export const adjustment = wholeNumber(-MOST_ADJUSTMENT_MINUTES, MOST_ADJUSTMENT_MINUTES);
+const minutes = adjustment.optional();
 
 export const calculation = z.object({
   method: choice(METHODS),
@@ -43,3 +46,6 @@ export const calculation = z.object({
     .optional(),
 });
 export type Calculation = z.output<typeof calculation>;
+
+export const draft = calculation.extend({ states: z.array(state).min(1).max(STATES.length), year });
+export type Draft = z.output<typeof draft>;

@@ -1,8 +1,9 @@
 import { z } from "zod/v3";
+import { LIMITS } from "../limits";
+import { DATE_ORDERS } from "../typed/date";
 import { centre } from "./centre";
 import { choice, state, wholeNumber } from "./common";
 import { prayerDay } from "./prayerDay";
-import { DATE_ORDERS } from "../typed/date";
 
 export const IMPORT_LIMITS = {
   rows: 100_000,
@@ -10,6 +11,8 @@ export const IMPORT_LIMITS = {
   centres: 5000,
   unpackedBytes: 40 * 1024 * 1024,
 } as const;
+
+export const IMPORT_TOO_LARGE = `This file is larger than the limit of ${LIMITS.importBytes / 2 ** 20} MB.`;
 
 /** What a column can be read as. An export has these labels as its headings. */
 export const TIMETABLE_FIELDS = {

@@ -1,7 +1,7 @@
 import type { Request } from "express";
 import { LIMITS } from "@shared/limits";
 import { importRoutes } from "@shared/routes/imports";
-import { CENTRE_FIELDS, TIMETABLE_FIELDS } from "@shared/schemas/importPreview";
+import { CENTRE_FIELDS, IMPORT_TOO_LARGE, TIMETABLE_FIELDS } from "@shared/schemas/importPreview";
 import { PRAYERS } from "@shared/schemas/prayerDay";
 import { centres } from "../../db/schema";
 import { csvFile } from "../../http/csv";
@@ -16,8 +16,7 @@ const DAY_HEADINGS = DAY_COLUMNS.map((column) => TIMETABLE_FIELDS[column]);
 const CENTRE_HEADINGS = CENTRE_COLUMNS.map((column) => CENTRE_FIELDS[column]);
 
 async function uploaded(request: Request): Promise<Buffer> {
-  const message = `This file is larger than the limit of ${LIMITS.importBytes / 2 ** 20} MB.`;
-  return (await readUpload(request, { bytes: LIMITS.importBytes, message })).bytes;
+  return (await readUpload(request, { bytes: LIMITS.importBytes, message: IMPORT_TOO_LARGE })).bytes;
 }
 
 // The readers load on first use, to keep them out of the server's start-up.

@@ -11,7 +11,10 @@ const OPENING_CHARACTERS = 50_000;
 function parse(text: string, separator: string): Papa.ParseResult<string[]> {
   const options = { newline: "\n", preview: IMPORT_LIMITS.rows + 1 } as const;
   if (separator !== " ") return Papa.parse(text, { ...options, delimiter: separator });
-  const tabbed = text.replace(/ +/g, " ").replace(/^ /gm, "").replace(/ (?![ap]\.?m\b)/gi, "\t");
+  const tabbed = text
+    .replace(/ +/g, " ")
+    .replace(/^ /gm, "")
+    .replace(/ (?![ap]\.?m\b)/gi, "\t");
   return Papa.parse(tabbed, { ...options, delimiter: "\t" });
 }
 

@@ -12,11 +12,17 @@ import { plainText } from "@shared/typed/plainText";
 
 const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
 
-export function readDateCell(cell: string, order: DateOrder): DateParts | null {
+/** Some programs write every number with a decimal point. */
+export function plainNumber(cell: string): string {
+  return plainText(cell).replace(/^(\d+)\.0+$/, "$1");
+}
+
+export function readDateCell(written: string, order: DateOrder): DateParts | null {
+  const cell = plainNumber(written);
   // A date cell that has lost its format shows Excel's count of days. These are the years 2009 to 2064.
   if (/^[45]\d{4}$/.test(cell))
     return readDateParts(new Date(EXCEL_DAY_ZERO + Number(cell) * DAY).toISOString().slice(0, 10));
-  return cell.length > 60 ? null : readDateParts(cell.replace(/[ T]\d\d?:\d\d(:\d\d)?$/, ""), order);
+  return cell.length > 60 ? null : readDateParts(cell.replace(/[ t]\d\d?:\d\d(:\d\d)?$/, ""), order);
 }
 
 export interface Month {
@@ -42,8 +48,13 @@ export function readMonthCaption(caption: string): Month | undefined {
   return { month, year: readYear(/\b(?:19|20|21)\d\d\b|(?<=^[a-z]+-)\d\d$/.exec(text)?.[0] ?? "") };
 }
 
+export function lastMonthNamed(captions: string[]): Month | undefined {
+  return captions.flatMap((caption) => readMonthCaption(caption) ?? []).at(-1);
+}
+
 export function readMonthCell(cell: string): Month | undefined {
-  return /^(0?[1-9]|1[0-2])$/.test(cell) ? { month: Number(cell) } : readMonthCaption(cell);
+  const number = plainNumber(cell);
+  return /^(0?[1-9]|1[0-2])$/.test(number) ? { month: Number(number) } : readMonthCaption(cell);
 }
 
 /** A leap year, for judging dates that have none. */

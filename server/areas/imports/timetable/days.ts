@@ -15,7 +15,7 @@ import type { Placed } from "../sheets/repeats";
 import { cellProblem, placeText } from "../sheets/sheet";
 import { A_STATE, readState } from "../sheets/stateCell";
 import type { Table, TableRow } from "../sheets/table";
-import { type Month, readDateCell, readMonthCaption, readMonthCell } from "./dateCells";
+import { lastMonthNamed, type Month, plainNumber, readDateCell, readMonthCell } from "./dateCells";
 import type { Field } from "./headings";
 import { readTimes } from "./times";
 
@@ -50,7 +50,7 @@ function dateOf({ values }: Row, { choices, order, section, previous }: Setting)
   const { day } = parts;
 
   const ownMonth = readMonthCell(values.month ?? "");
-  const ownYear = parts.year ?? readYear(values.year ?? "") ?? ownMonth?.year;
+  const ownYear = parts.year ?? readYear(plainNumber(values.year ?? "")) ?? ownMonth?.year;
   // An empty Month cell is the lower part of a merged one only while the days run on.
   const runsOn = values.month === "" && previous?.day === day - 1;
   if (parts.month === undefined && values.month !== undefined && !ownMonth && !runsOn)
@@ -80,14 +80,17 @@ function calendarProblem(cell: string, { year, month, day }: Day): string {
     : `"${cell}" is not a real date: there is no month ${month}. Check the order of day and month.`;
 }
 
-function lastMonthNamed({ captions }: Row): Month | undefined {
-  return captions.flatMap((caption) => readMonthCaption(caption) ?? []).at(-1);
+/** A month named above a row that only carries on from the day before is a note, not a title. */
+function monthNamed({ captions, values }: Row, above: Row | undefined): Month | undefined {
+  if (captions.length === 0 || parseInt(values.date ?? "") === parseInt(above?.values.date ?? "") + 1)
+    return undefined;
+  return lastMonthNamed(captions);
 }
 
 /** One title is no proof of anything, but a file set out as several named months or states is read by them. */
-function sectionsOf<T>(rows: Row[], named: (row: Row) => T | undefined): (T | undefined)[] {
+function sectionsOf<T>(rows: Row[], named: (row: Row, above?: Row) => T | undefined): (T | undefined)[] {
   let current: T | undefined;
-  const sections = rows.map((row) => (current = named(row) ?? current));
+  const sections = rows.map((row, index) => (current = named(row, rows[index - 1]) ?? current));
   const different = new Set(sections.flatMap((section) => JSON.stringify(section) ?? []));
   return different.size > 1 ? sections : [];
 }
@@ -105,7 +108,7 @@ export function readDays(
   order: DateOrder,
 ): Placed<PrayerDay>[] {
   const { rows, findings } = table;
-  const months = sectionsOf(rows, lastMonthNamed);
+  const months = sectionsOf(rows, monthNamed);
   const states = sectionsOf(rows, ({ captions }) => captions.map(readState).findLast(Boolean));
   const latest = new Map<State | undefined, Day>();
   const needs = new Set<Need>();
@@ -151,10 +154,11 @@ export function readDays(
     if (typeof item === "string") findings.problems.push({ ...row.place, message: item });
     return item && typeof item !== "string" ? [{ place: row.place, item }] : [];
   });
-  for (const need of needs) {
-    findings.needs.push(need);
-    findings.problems.push({ ...table.header, message: ASKS[need] ?? need });
+  if (needs.size === 0) {
+    findings.warnings.push(...once.values());
+    return days;
   }
-  findings.warnings.push(...once.values());
-  return needs.size > 0 ? [] : days;
+  findings.needs = [...needs];
+  findings.problems = findings.needs.map((need) => ({ ...table.header, message: ASKS[need] ?? need }));
+  return [];
 }

@@ -1,6 +1,6 @@
-import type { Calculation } from "@shared/schemas/calculation";
+import type { Draft } from "@shared/schemas/calculation";
 import type { TimetablePreview } from "@shared/schemas/importPreview";
-import { type State, STATE_FACTS, STATES } from "@shared/states";
+import { STATE_FACTS, STATES } from "@shared/states";
 import { formatFullDay } from "@shared/time/format";
 import type { Db } from "../../../db/database";
 import { invalid } from "../../../http/errors";
@@ -10,7 +10,7 @@ import { orderProblem } from "./times";
 
 export async function draftTimetable(
   db: Db,
-  { states, year, ...calculation }: Calculation & { states: State[]; year: number },
+  { states, year, ...calculation }: Draft,
 ): Promise<TimetablePreview> {
   const chosen = STATES.filter((state) => states.includes(state));
   const items = chosen.flatMap((state) =>

@@ -1,5 +1,6 @@
 import { TIMETABLE_FIELDS, type TimetableField } from "@shared/schemas/importPreview";
 import { type Prayer, PRAYERS } from "@shared/schemas/prayerDay";
+import { clockMinutes, PRAYER_PART_OF_DAY, readClockTime } from "@shared/typed/clockTime";
 import { readWeekday } from "@shared/typed/date";
 import { headingWords, type Match, type TableKind } from "../sheets/columns";
 import { readState } from "../sheets/stateCell";
@@ -100,7 +101,11 @@ export const timetableKind: TableKind<Field> = {
   match(words, samples) {
     if (/^(state|territory)\b/.test(words)) return ["state", 2];
     if (samples.length > 0 && samples.every(readState)) return ["state", 0];
-    return matchPrayer(words) ?? matchCalendar(words, samples);
+    const [prayer, rank = 0] = matchPrayer(words) ?? [];
+    if (!prayer) return matchCalendar(words, samples);
+    // Of two columns with one name the earlier time is the start, since no congregation comes before it.
+    const time = readClockTime(samples[0] ?? "", PRAYER_PART_OF_DAY[prayer]) ?? "23:59";
+    return [prayer, rank - clockMinutes(time) / 10_000];
   },
   missing: (mapping) => (["date", ...PRAYERS] as const).filter((field) => mapping[field] === undefined),
   isRecord: (cells) => cells.filter(looksLikeTime).length >= 4,

@@ -10,7 +10,7 @@ import type { Db } from "../../../db/database";
 import { groupBy, type Placed, sortProblems, withoutRepeats } from "../sheets/repeats";
 import { firstFew, quoted, refused } from "../sheets/sheet";
 import { readTable, type Table } from "../sheets/table";
-import { likeliestOrder, readDateCell, readMonthCaption } from "./dateCells";
+import { lastMonthNamed, likeliestOrder, readDateCell, readMonthCaption } from "./dateCells";
 import { readDays } from "./days";
 import { type Field, isCongregation, timetableKind } from "./headings";
 import { changesOf } from "./published";
@@ -33,10 +33,7 @@ function settleDateOrder({ rows, header, findings }: Table<Field>, chosen?: Date
   const dates = `Dates such as ${quoted(cells[1] ?? "")}`;
   if (found.inDoubt) {
     findings.needs.push("dateOrder");
-    findings.problems.push({
-      ...header,
-      message: `${dates} may have the month first. Choose the date order.`,
-    });
+    findings.problems = [{ ...header, message: `${dates} may have the month first. Choose the date order.` }];
     return null;
   }
   findings.warnings.push(`${dates} were read as ${DATE_ORDER_NAMES[found.order].toLowerCase()}.`);
@@ -53,7 +50,7 @@ function congregationWarnings({ layout }: Findings): string[] {
 
 /** A chosen month or year that the file's own title contradicts. */
 function titleWarnings({ rows }: Table<Field>, first: PrayerDay | undefined): string[] {
-  const title = rows[0]?.captions.flatMap((caption) => readMonthCaption(caption) ?? []).at(-1);
+  const title = lastMonthNamed(rows[0]?.captions ?? []);
   const written = readDateCell(rows[0]?.values.date ?? "", "dmy");
   if (!title || !first || written?.year) return [];
   const [year, month] = first.date.split("-").map(Number);
