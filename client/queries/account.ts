@@ -1,27 +1,45 @@
 import { useQuery } from "@tanstack/react-query";
 import type { z } from "zod/v3";
 import { accountRoutes } from "@shared/routes/account";
-import type { resetInput, setUpInput, signInInput, signUpInput, User } from "@shared/schemas/account";
+import type {
+  newSession,
+  resetInput,
+  setUpInput,
+  signInInput,
+  signUpInput,
+  User,
+} from "@shared/schemas/account";
 import type { State } from "@shared/states";
+import { deviceStore } from "@/lib/deviceStore";
 import { beginSession, updateUser, useSession, useUser } from "@/stores/session";
 import { setHomeState, useSettings } from "@/stores/settings";
 import { api } from "./api";
 import { privateKey } from "./keys";
 
+// Outlasts a sign-out, so that a stranger's wrong tries on the same network cannot lock this device out.
+const useDevice = deviceStore<{ proof?: string }>("device", {});
+
+function enter({ deviceProof, ...session }: z.output<typeof newSession>): Promise<void> {
+  useDevice.setState({ proof: deviceProof });
+  return beginSession(session);
+}
+
 export async function signIn(body: z.input<typeof signInInput>): Promise<void> {
-  await beginSession(await api(accountRoutes.signIn, { body }));
+  await enter(
+    await api(accountRoutes.signIn, { body: { ...body, deviceProof: useDevice.getState().proof } }),
+  );
 }
 
 export async function signUp(body: z.input<typeof signUpInput>): Promise<void> {
-  await beginSession(await api(accountRoutes.signUp, { body }));
+  await enter(await api(accountRoutes.signUp, { body }));
 }
 
 export async function setUpFirstAdmin(body: z.input<typeof setUpInput>): Promise<void> {
-  await beginSession(await api(accountRoutes.setUp, { body }));
+  await enter(await api(accountRoutes.setUp, { body }));
 }
 
 export async function resetPassword(body: z.input<typeof resetInput>): Promise<void> {
-  await beginSession(await api(accountRoutes.reset, { body }));
+  await enter(await api(accountRoutes.reset, { body }));
 }
 
 function homeStates(): { onDevice: State | null; lastSynced: State | undefined } {

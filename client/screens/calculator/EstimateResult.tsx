@@ -13,13 +13,24 @@ interface Props {
   rate: ContributionRate;
 }
 
-function Figure({ label, dollars }: { label: string; dollars: number | undefined }): ReactElement {
+function Figure({
+  label,
+  dollars,
+  large,
+}: {
+  label: string;
+  dollars: number | undefined;
+  large: boolean;
+}): ReactElement {
   return (
     <View accessible style={styles.figure}>
       <AppText variant="label" colour="textMuted">
         {label}
       </AppText>
-      <AppText variant="display" colour={dollars === undefined ? "textMuted" : "greenText"}>
+      <AppText
+        variant={large ? "display" : "section"}
+        colour={dollars === undefined ? "textMuted" : "greenText"}
+      >
         {dollars === undefined ? "–" : formatDollars(dollars)}
       </AppText>
     </View>
@@ -28,6 +39,8 @@ function Figure({ label, dollars }: { label: string; dollars: number | undefined
 
 export function EstimateResult({ income, period, rate }: Props): ReactElement {
   const estimate = income === undefined ? undefined : estimateContribution(income, period, rate);
+  // A long figure is set smaller, or large text would break it across lines.
+  const large = (estimate?.annual ?? 0) < 1000;
   const published =
     rate.percent === null
       ? `a fixed ${formatDollars(rate.fixedAnnual ?? 0)} a year`
@@ -35,8 +48,8 @@ export function EstimateResult({ income, period, rate }: Props): ReactElement {
   return (
     <Card highlighted>
       <View testID="estimate" aria-live="polite" style={styles.figures}>
-        <Figure label="Per month" dollars={estimate?.monthly} />
-        <Figure label="Per year" dollars={estimate?.annual} />
+        <Figure label="Per month" dollars={estimate?.monthly} large={large} />
+        <Figure label="Per year" dollars={estimate?.annual} large={large} />
       </View>
       <AppText variant="detail" colour="textMuted">
         This is an estimate only. The published rate is {published}.

@@ -35,7 +35,7 @@ export function OfficerScreen({ route, navigation }: ScreenProps<"Officer">): Re
               }
             />
             <AppText variant="detail" colour="textMuted" centred>
-              It goes as a letter, which the organisation’s admins read and pass on.
+              It is sent as a letter, through the organisation’s admins.
             </AppText>
           </>
         )}

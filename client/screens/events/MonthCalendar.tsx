@@ -38,7 +38,7 @@ export function MonthCalendar({ month, today, chosen, events, onStep, onChoose }
         style={[styles.cell, date === today && styles.today, isChosen && styles.chosen]}
       >
         <AppText
-          variant={count > 0 ? "strong" : "body"}
+          variant={count > 0 ? "label" : "detail"}
           colour={isChosen ? "onGreen" : date < today ? "textMuted" : "text"}
           maxFontSizeMultiplier={2}
           numberOfLines={1}
