@@ -30,7 +30,7 @@ function PinSheet({ label, value, onChange, onClose }: Props & { onClose(): void
     <Sheet title={label} onClose={onClose}>
       <View style={styles.map}>
         <LazyMap
-          label="Map for placing the pin"
+          label="Map. With a keyboard, Enter puts the pin at its middle"
           pins={point ? [{ ...point, id: "pin", name: `Pin at ${written(point)}` }] : []}
           chosenId="pin"
           framed={framed}

@@ -112,10 +112,16 @@ function merge(towns: Town[], rows: PostcodeRow[]): Found[] {
       const [same] = byDistance(namesakes, point);
       if (same && distanceKm(same, point) < SAME_PLACE_KM) same.postcodes.push(postcode);
       else if (believable) {
+        // "Darwin City" is the middle of Darwin, wherever its row says.
+        const [town] = locality.endsWith(" CITY")
+          ? (places.get(idOf(locality.slice(0, -5), state)) ?? [])
+          : [];
+        const { lat, lng } = town ?? point;
         const place = {
           name: titleCase(locality),
           state,
-          ...point,
+          lat,
+          lng,
           postcodes: [postcode],
           inGeoNames: false,
         };

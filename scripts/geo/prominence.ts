@@ -23,6 +23,9 @@ const TOWNS: Record<State, string> = {
   NT: "Tennant Creek, Nhulunbuy, Yulara",
 };
 
+/** For places known only from the postcode list. */
+export const LOCALITY_ZOOM = 11;
+
 export interface Signs {
   inGeoNames: boolean;
   /** A council or a statistical region is named after it. */
@@ -36,7 +39,7 @@ export function zoomFor(
   state: State,
   { inGeoNames, namesRegion, namesMailCentre }: Signs,
 ): number {
-  if (!inGeoNames) return 11;
+  if (!inGeoNames) return LOCALITY_ZOOM;
   if (name === STATE_FACTS[state].capital.name) return CAPITAL_ZOOM;
   if (CITIES[state].split(", ").includes(name)) return 4;
   if (TOWNS[state].split(", ").includes(name)) return 5;

@@ -2,8 +2,9 @@ import type { Point } from "./point";
 
 /** South, west, north and east edges: the mainland with Tasmania, then the inhabited outer islands. */
 const AREAS: readonly (readonly [number, number, number, number])[] = [
-  [-43.9, 112.8, -10.9, 153.8],
-  [-10.9, 141.8, -9.2, 144.2], // Cape York and the Torres Strait
+  [-43.9, 112.8, -19, 153.8],
+  [-19, 121, -11.05, 147.5], // The north, short of Indonesia's and Papua New Guinea's islands
+  [-11.05, 141.8, -9.2, 144.2], // Cape York and the Torres Strait
   [-31.7, 158.9, -31.4, 159.2], // Lord Howe
   [-29.2, 167.8, -28.9, 168.1], // Norfolk
   [-10.7, 105.4, -10.3, 105.8], // Christmas

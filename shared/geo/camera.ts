@@ -19,7 +19,9 @@ export interface Pixel {
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 16;
 /** Near enough to read the suburbs around a point. */
-export const SUBURB_ZOOM = 12.5;
+export const SUBURB_ZOOM = 12;
+/** A map opens no closer than this, so that its surroundings can be recognised. */
+export const DISTRICT_ZOOM = 11;
 
 export const WHOLE_COUNTRY: Point[] = [
   { lat: -12, lng: 114 },
@@ -41,7 +43,12 @@ export function unproject({ x, y }: Pixel, zoom: number): Point {
 }
 
 // A pin stands above its point, so the top needs the most room.
-const MARGIN = { side: 40, top: 50, bottom: 14 };
+const MARGIN = { side: 32, top: 44, bottom: 6 };
+
+/** A small map needs every pixel, and a large one looks better with space around what it shows. */
+function roomIn(length: number): number {
+  return Math.min(length, 250 + (length - 250) * 0.8);
+}
 
 /** The closest view that shows every point with its pin, or the whole country if there are none. */
 export function frame(points: readonly Point[], size: Size, closest = SUBURB_ZOOM): Camera {
@@ -53,8 +60,8 @@ export function frame(points: readonly Point[], size: Size, closest = SUBURB_ZOO
     );
   const [[left, right], [top, bottom]] = [span("x"), span("y")];
   const scale = Math.min(
-    Math.max(1, size.width * 0.9 - 2 * MARGIN.side) / (right - left),
-    Math.max(1, size.height * 0.94 - MARGIN.top - MARGIN.bottom) / (bottom - top),
+    Math.max(1, roomIn(size.width) - 2 * MARGIN.side) / (right - left),
+    Math.max(1, roomIn(size.height) - MARGIN.top - MARGIN.bottom) / (bottom - top),
   );
   const zoom = Math.max(MIN_ZOOM, Math.min(closest, Math.log2(scale)));
   const lift = (MARGIN.top - MARGIN.bottom) / 2 / 2 ** zoom;

@@ -2,7 +2,10 @@ export type Corner = [lng: number, lat: number];
 export type Line = Corner[];
 
 /** Each line is packed as its steps east and north, in thousandths of a degree, which compress well. */
-export type Outlines = Record<"land" | "abroad" | "builtUp" | "lakes" | "rivers" | "borders", number[][]>;
+export type Outlines = Record<
+  "land" | "abroad" | "builtUp" | "crowded" | "inner" | "lakes" | "rivers" | "borders",
+  number[][]
+>;
 
 const UNITS = 1000;
 
@@ -13,9 +16,10 @@ export function packLine(line: Line): number[] {
 
 export function unpackLine(steps: number[]): Line {
   const line: Line = [];
-  for (let index = 0; index < steps.length; index += 2) {
-    const [lng, lat] = line.at(-1) ?? [0, 0];
-    line.push([lng + (steps[index] ?? 0) / UNITS, lat + (steps[index + 1] ?? 0) / UNITS]);
+  for (let index = 0, east = 0, north = 0; index < steps.length; index += 2) {
+    east += steps[index] ?? 0;
+    north += steps[index + 1] ?? 0;
+    line.push([east / UNITS, north / UNITS]);
   }
   return line;
 }

@@ -19,11 +19,14 @@ export function searchPlaces(places: readonly Place[], text: string): Place[] {
   const key = codeAlone ? whole : searchKey(words.join(""));
   const pool = codeAlone ? places : places.filter((place) => tags.every((tag) => hasTag(place, tag)));
   const holding = pool.filter((place) => place.key.includes(key));
+  // A whole name outranks all but the best known of longer ones: "Parra" means Parramatta before Para.
+  const obscurity = (place: Place): number => place.zoom - (place.key === key ? 5.5 : 0);
   const found = new Set([
-    ...holding.filter((place) => place.key === key),
-    ...holding.filter((place) => place.key.startsWith(key)),
     // "Mount Wa" is on its way to Mount Waverley.
-    ...(tags.length > 0 ? places.filter((place) => place.key.startsWith(whole)) : []),
+    ...(tags.length > 0 && !holding.some((place) => place.key === key)
+      ? places.filter((place) => place.key.startsWith(whole))
+      : []),
+    ...holding.filter((place) => place.key.startsWith(key)).sort((a, b) => obscurity(a) - obscurity(b)),
     ...(key.length >= 4 ? holding : []),
   ]);
   if (found.size > 0) return [...found].slice(0, MOST);

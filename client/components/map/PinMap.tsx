@@ -19,8 +19,9 @@ import { useCamera } from "./useCamera";
 const EDGE = 8;
 
 function MapButton(props: { icon: IconName; label: string; onPress(): void }): ReactElement {
+  const { edge, shadow } = MAP_COLOURS[useScheme()];
   return (
-    <View style={[styles.raised, { boxShadow: `0 1px 4px ${MAP_COLOURS[useScheme()].shadow}` }]}>
+    <View style={[styles.raised, { boxShadow: `0 0 0 1px ${edge}, 0 1px 4px ${shadow}` }]}>
       <IconButton variant="card" {...props} />
     </View>
   );
@@ -114,10 +115,11 @@ function MeasuredMap({ width, height, ...props }: MapProps & Size): ReactElement
 /** Everything about a map that phones and the web share: framing, clusters, the chooser and the buttons. */
 export function PinMap(props: MapProps): ReactElement {
   const [size, setSize] = useState<Size>();
+  const { sea, edge } = MAP_COLOURS[useScheme()];
   return (
     <View
       testID="map"
-      style={[styles.map, { backgroundColor: MAP_COLOURS[useScheme()].sea }]}
+      style={[styles.map, { backgroundColor: sea, boxShadow: `0 0 0 1px ${edge}` }]}
       // A hidden map measures nothing, and keeps the size that it had.
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >

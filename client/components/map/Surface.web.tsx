@@ -47,6 +47,8 @@ export function Surface({
   const { places } = usePlaces();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LeafletMap>();
+  // For a move asked for as the map is first drawn, before `map` is set.
+  const latest = useRef<LeafletMap>(null);
   // Leaflet ignores a move while it is animating a zoom, so the latest one waits for the end.
   const zooming = useRef<{ next?: Camera }>(null);
 
@@ -61,8 +63,7 @@ export function Surface({
   }
   useImperativeHandle(ref, () => ({
     show(camera, animated) {
-      if (map) show(map, camera, animated);
-      else onSettle(camera);
+      if (latest.current) show(latest.current, camera, animated && map !== undefined);
     },
   }));
 
@@ -103,15 +104,17 @@ export function Surface({
       }),
     });
     start(made);
-    control.scale({ position: "topleft", imperial: false, maxWidth: 96 }).addTo(made);
+    control.scale({ imperial: false, maxWidth: 76 }).addTo(made);
     made.on({
       zoomanim: () => void (zooming.current ??= {}),
       moveend: () => settle(made),
       click: ({ latlng }) => pressPoint(latlng),
+      keydown: ({ originalEvent: { key } }) => key === "Enter" && pressPoint(made.getCenter()),
     });
     const stop = new AbortController();
     for (const gesture of still ? [] : ["pointerdown", "wheel", "keydown"])
       made.getContainer().addEventListener(gesture, () => grab(), { passive: true, signal: stop.signal });
+    latest.current = made;
     setMap(made);
     return () => {
       stop.abort();

@@ -1,5 +1,5 @@
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
-import { type Camera, frame, type Size } from "@shared/geo/camera";
+import { type Camera, DISTRICT_ZOOM, frame, type Size } from "@shared/geo/camera";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import type { MapProps, SurfaceHandle } from "./types";
 
@@ -19,7 +19,7 @@ export function useCamera({ framed, subject = "" }: MapProps, size: Size): Camer
   const surface = useRef<SurfaceHandle>(null);
   const heldDuring = useRef<string>(null);
   const reducedMotion = useReducedMotion();
-  const wanted = frame(framed, size);
+  const wanted = frame(framed, size, DISTRICT_ZOOM);
   const [camera, settle] = useState(wanted);
 
   const follow = useEffectEvent(() => {

@@ -99,7 +99,6 @@ export function CentresScreen({ route, navigation }: ScreenProps<"Centres">): Re
   return (
     <ScreenFrame title="Centres" width="wide">
       <FinderLayout
-        mapHidden={mapHidden}
         controls={
           <>
             <SearchBox
@@ -125,7 +124,7 @@ export function CentresScreen({ route, navigation }: ScreenProps<"Centres">): Re
           </>
         }
         map={(style) =>
-          hasMap() && (
+          !mapHidden && (
             <FinderMap
               {...{ listing, origin, subject, style }}
               chosenId={selection.id}
@@ -133,7 +132,7 @@ export function CentresScreen({ route, navigation }: ScreenProps<"Centres">): Re
               onChoose={(id) => setSelection({ id, scroll: { to: "chosen" } })}
               onOpen={open}
             >
-              {!mapHidden && nearestButton}
+              {nearestButton}
             </FinderMap>
           )
         }

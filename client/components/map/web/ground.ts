@@ -9,6 +9,7 @@ const TILE = 256;
 const BLEED = 24;
 /** Lakes and rivers are too coarse to show any closer. */
 const LAST_WATER_ZOOM = 8;
+const FIRST_TOWN_ZOOM = 6;
 
 const shapes = Object.fromEntries(
   Object.entries(packed).map(([layer, lines]) => [
@@ -32,8 +33,8 @@ function cornersIn(line: Pixel[], { x, y, z }: Coords): Pixel[] {
   if (sides.reduce((shared, side) => shared & side)) return [];
   let last: Pixel | undefined;
   return corners.filter((corner, index) => {
-    const far = [-2, -1, 0, 1, 2].reduce((shared, step) => shared & (sides[index + step] ?? 0), 15);
-    if (far && sides[index] === sides[index - 1] && sides[index] === sides[index + 1]) return false;
+    const side = sides[index];
+    if (side && [-2, -1, 1, 2].every((step) => sides[index + step] === side)) return false;
     if (last && index < corners.length - 1 && Math.hypot(corner.x - last.x, corner.y - last.y) < 0.8)
       return false;
     last = corner;
@@ -76,7 +77,8 @@ function paint(pen: CanvasRenderingContext2D, tile: Coords, colours: MapColours)
   stroke(land, colours.coast, tile.z < 6 ? 1.4 : 2.2);
   fill(land, colours.land);
   pen.clip(land, "evenodd");
-  fill(pathOf(shapes.builtUp, tile, true), colours.builtUp);
+  for (const layer of ["builtUp", "crowded", "inner"] as const)
+    if (tile.z >= FIRST_TOWN_ZOOM) fill(pathOf(shapes[layer], tile, true), colours[layer]);
   if (tile.z <= LAST_WATER_ZOOM) {
     fill(pathOf(shapes.lakes, tile, true), colours.sea);
     if (tile.z > 3) stroke(pathOf(shapes.rivers, tile, false), colours.sea, 1.2);

@@ -1,8 +1,9 @@
-import { divIcon, type LayerGroup, layerGroup, type Map as LeafletMap, marker } from "leaflet";
+import { circle, divIcon, type LayerGroup, layerGroup, type Map as LeafletMap, marker } from "leaflet";
 import { type Pixel, project, type Size } from "@shared/geo/camera";
 import { type Box, type MapName, type NameKind, placeNames } from "@shared/geo/mapNames";
 import type { Place } from "@shared/geo/place";
 import type { Point } from "@shared/geo/point";
+import { ringsAround } from "@shared/geo/rings";
 import { ORIGIN_BOX } from "../MarkView";
 import type { Mark } from "../types";
 
@@ -11,10 +12,11 @@ const LETTERING: Record<NameKind, { weight: number; size: number; spacing: numbe
   capital: { weight: 700, size: 14, spacing: 0, colour: "town" },
   town: { weight: 700, size: 12, spacing: 0, colour: "town" },
   suburb: { weight: 400, size: 12, spacing: 0, colour: "suburb" },
+  ring: { weight: 700, size: 12, spacing: 0, colour: "ring" },
   state: { weight: 700, size: 12, spacing: 1.5, colour: "state" },
 };
 const LONGEST_PIN_NAME = 28;
-const SCALE_BAR = { width: 116, height: 30 };
+const SCALE_BAR = { width: 84, height: 30 };
 
 const ruler = document.createElement("canvas").getContext("2d");
 
@@ -53,7 +55,7 @@ interface Drawn {
   buttonsHeight: number;
 }
 
-/** The names of pins, states, towns and suburbs for what the map now shows. */
+/** The names of pins, states, towns and suburbs, and the rings of distance, for what the map now shows. */
 export function namesLayer(map: LeafletMap, { places, marks, origin, buttonsHeight }: Drawn): LayerGroup {
   const zoom = map.getZoom();
   const { x: width, y: height } = map.getSize();
@@ -62,7 +64,7 @@ export function namesLayer(map: LeafletMap, { places, marks, origin, buttonsHeig
   const [left, top] = [middle.x - width / 2, middle.y - height / 2];
 
   const taken: Box[] = [
-    { x: left + SCALE_BAR.width / 2, y: top + SCALE_BAR.height / 2, ...SCALE_BAR },
+    { x: middle.x, y: top + height - SCALE_BAR.height / 2, ...SCALE_BAR },
     { x: left, y: top + height, width: 250, height: buttonsHeight * 2 },
     { x: left + width, y: top + height, width: width > 400 ? 430 : 230, height: buttonsHeight * 2 },
     ...(origin ? [{ ...project(origin, zoom), width: ORIGIN_BOX, height: ORIGIN_BOX }] : []),
@@ -77,9 +79,11 @@ export function namesLayer(map: LeafletMap, { places, marks, origin, buttonsHeig
     .sort((a, b) => a.order - b.order)
     .map((pin) => ({ ...pin, name: shortened(pin.name) }));
 
+  const rings = origin ? ringsAround(origin, camera, { width, height }) : [];
+
   const inert = { pane: "shadowPane", interactive: false, keyboard: false };
-  return layerGroup(
-    placeNames({ camera, size: { width, height }, places, pins, taken, measure }).flatMap((name) => {
+  const names = placeNames({ camera, size: { width, height }, places, pins, rings, taken, measure }).flatMap(
+    (name) => {
       const { x, y } = project(name, zoom);
       const html = lettering(name, { x: name.box.x - x, y: name.box.y - y });
       const dot = name.kind === "capital" ? 6 : 4;
@@ -87,6 +91,10 @@ export function namesLayer(map: LeafletMap, { places, marks, origin, buttonsHeig
         divIcon({ html, className: "", iconSize: [0, 0] }),
         ...(name.dotted ? [divIcon({ className: "map-dot", iconSize: [dot, dot] })] : []),
       ].map((icon) => marker([name.lat, name.lng], { icon, ...inert }));
-    }),
+    },
   );
+  const circles = rings.map(({ middle: { lat, lng }, km }) =>
+    circle([lat, lng], { radius: km * 1000, className: "map-ring", fill: false, interactive: false }),
+  );
+  return layerGroup([...circles, ...names]);
 }

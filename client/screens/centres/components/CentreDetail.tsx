@@ -9,6 +9,7 @@ import { MINUTE } from "@shared/time/wallClock";
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { InlineMessage } from "@/components/InlineMessage";
 import { ListRow } from "@/components/ListRow";
@@ -65,12 +66,12 @@ export function CentreDetail({ centre }: { centre: Centre }): ReactElement {
           <LazyMap still label={`Map of ${suburb}`} pins={pins} framed={pins} chosenId={id} origin={origin} />
         </View>
       )}
-      <View style={styles.title}>
+      <Card highlighted style={styles.title}>
         <AppText variant="title" heading={2}>
           {name}
         </AppText>
         <View style={styles.line}>
-          <Badge tone="gold" label={CENTRE_KIND_NAMES[kind]} />
+          <Badge label={CENTRE_KIND_NAMES[kind]} />
           <AppText variant="detail" colour="textMuted" style={styles.shrinking}>
             {suburb} {state}
           </AppText>
@@ -83,7 +84,7 @@ export function CentreDetail({ centre }: { centre: Centre }): ReactElement {
             {fromWhere}
           </AppText>
         )}
-      </View>
+      </Card>
       <RowGroup>
         <ListRow
           icon="location-outline"
@@ -139,8 +140,8 @@ export function CentreDetail({ centre }: { centre: Centre }): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: GAP },
-  map: { height: 170 },
-  title: { gap: 4, paddingHorizontal: 4, paddingVertical: 2 },
+  map: { height: 190 },
+  title: { gap: 4, paddingVertical: 12 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
   shrinking: { flexShrink: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },

@@ -20,7 +20,7 @@ export function ChipRow({ wrap, ...group }: ViewProps & { wrap?: boolean }): Rea
 
 const styles = StyleSheet.create({
   line: { flexGrow: 0, marginHorizontal: -GUTTER },
-  chips: { flexDirection: "row", columnGap: 6 },
+  chips: { flexDirection: "row", columnGap: 4 },
   wrapping: { flexWrap: "wrap" },
   inset: { paddingHorizontal: GUTTER },
 });

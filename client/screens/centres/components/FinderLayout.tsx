@@ -5,23 +5,20 @@ import { GUTTER, WIDTHS } from "@/theme";
 
 interface Props {
   controls: ReactNode;
-  /** Gives a narrow screen over to the list. */
-  mapHidden: boolean;
   map(style: StyleProp<ViewStyle>): ReactNode;
   /** Is given the map when that must scroll away with the rows. */
   list(map: ReactNode): ReactNode;
 }
 
 /** The map is beside the list on a wide window, and above it on a phone: fixed if that leaves room for rows. */
-export function FinderLayout({ controls, mapHidden, map, list }: Props): ReactElement {
+export function FinderLayout({ controls, map, list }: Props): ReactElement {
   const wide = useIsWide();
   const mapHeight = Math.max(200, Math.min(340, Math.round(useWindowDimensions().height * 0.32)));
   const [bodyHeight, setBodyHeight] = useState(Infinity);
   const [controlsHeight, setControlsHeight] = useState(0);
   // The controls grow with the reader's text, and so stand in for the height of a row.
   const fixed = bodyHeight - controlsHeight - mapHeight >= 2.2 * controlsHeight;
-  const above = (style?: ViewStyle): ReactNode =>
-    map([{ height: mapHeight }, style, mapHidden && styles.hidden]);
+  const above = (style?: ViewStyle): ReactNode => map([{ height: mapHeight }, style]);
 
   return (
     <View
@@ -55,7 +52,6 @@ const styles = StyleSheet.create({
   whole: { flex: 1 },
   side: { width: 450 },
   controls: { gap: 2, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
-  inset: { marginHorizontal: GUTTER },
+  inset: { marginHorizontal: GUTTER, marginBottom: 4 },
   beside: { flex: 1, marginVertical: 12, marginRight: GUTTER },
-  hidden: { display: "none" },
 });

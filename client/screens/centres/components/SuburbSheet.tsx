@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { UnreachableError } from "@shared/apiClient";
 import { CAPITAL_ZOOM, type Place, placeName } from "@shared/geo/place";
 import { searchPlaces } from "@shared/geo/placeSearch";
@@ -41,37 +42,42 @@ export function SuburbSheet({ reason, onUseLastKnown, onChoose, onClose }: Props
         onChange={setText}
         onSubmitEditing={() => typed && found?.[0] && onChoose(found[0])}
       />
-      <QueryView
-        compact
-        query={{ data: found, error: failed ? new UnreachableError() : null, refetch: loadPlaces }}
-      >
-        {(shown) =>
-          shown.length === 0 ? (
-            <StateMessage
-              compact
-              icon="search"
-              message="No suburb matches"
-              hint="Check the spelling, or try its postcode."
-            />
-          ) : (
-            <RowGroup>
-              {shown.map((place, index) => (
-                <ListRow
-                  key={index}
-                  icon="location-outline"
-                  title={placeName(place)}
-                  trailing={
-                    <AppText variant="detail" colour="textMuted">
-                      {place.postcodes[0]}
-                    </AppText>
-                  }
-                  onPress={() => onChoose(place)}
-                />
-              ))}
-            </RowGroup>
-          )
-        }
-      </QueryView>
+      <View style={styles.results}>
+        <QueryView
+          compact
+          query={{ data: found, error: failed ? new UnreachableError() : null, refetch: loadPlaces }}
+        >
+          {(shown) =>
+            shown.length === 0 ? (
+              <StateMessage
+                compact
+                icon="search"
+                message="No suburb matches"
+                hint="Check the spelling, or try its postcode."
+              />
+            ) : (
+              <RowGroup>
+                {shown.map((place, index) => (
+                  <ListRow
+                    key={index}
+                    icon="location-outline"
+                    title={placeName(place)}
+                    trailing={
+                      <AppText variant="detail" colour="textMuted">
+                        {place.postcodes[0]}
+                      </AppText>
+                    }
+                    onPress={() => onChoose(place)}
+                  />
+                ))}
+              </RowGroup>
+            )
+          }
+        </QueryView>
+      </View>
     </Sheet>
   );
 }
+
+// As tall as the longest list, so that the field stays put while its results change.
+const styles = StyleSheet.create({ results: { minHeight: 570 } });

@@ -42,12 +42,13 @@ export function Summary({ all, listing, basis, onChooseSuburb, children }: Props
 
   function choose(way: Way): void {
     if (way === "location") measureFromMe();
-    else if (way === "place") onChooseSuburb();
+    // One sheet must have gone before the next opens: iOS would not show it, and a browser would take its focus.
+    else if (way === "place") setTimeout(onChooseSuburb, 100);
     else chooseState(way);
   }
 
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, children ? styles.roomy : null]}>
       <View style={styles.words}>
         <AppText role="status" aria-live="polite" variant="label" colour="textMuted">
           {all && `${formatCount(listing.centres.length, "centre")} · `}
@@ -78,14 +79,9 @@ export function Summary({ all, listing, basis, onChooseSuburb, children }: Props
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: 8,
-  },
-  words: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, alignItems: "center", paddingLeft: 4 },
+  line: { flexDirection: "row", alignItems: "center", gap: 8 },
+  roomy: { marginVertical: 6 },
+  words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingLeft: 4 },
   picker: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: 4 },
   order: { flexShrink: 1 },
 });
