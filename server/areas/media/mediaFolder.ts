@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import { DAY } from "@shared/time/wallClock";
-import { syncPath } from "../../db/syncedFs";
+import { syncPath } from "../../syncToDisk";
 
 /** Inside the media folder, so that a finished file is renamed into place; the dot keeps it from being served. */
 const INCOMING = ".incoming";
