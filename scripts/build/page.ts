@@ -1,4 +1,20 @@
+import { hash } from "node:crypto";
 import fs from "node:fs";
+import { buildSync } from "esbuild";
+
+function writeEarlyScript(folder: string): string {
+  const { outputFiles } = buildSync({
+    entryPoints: ["scripts/build/earlyScript.ts"],
+    bundle: true,
+    minify: true,
+    target: "es2020",
+    write: false,
+  });
+  const code = outputFiles.map((file) => file.text).join("");
+  const url = `/early-${hash("sha256", code).slice(0, 16)}.js`;
+  fs.writeFileSync(folder + url, code);
+  return url;
+}
 
 /** Finishes the page that Expo exported: adds tags to its head, and takes the common chunk off the critical path. */
 export function finishPage(folder: string, headTags: string): void {
@@ -7,10 +23,10 @@ export function finishPage(folder: string, headTags: string): void {
   const [commonTag, commonPath] = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/.exec(page) ?? [];
   if (!commonTag)
     throw new Error("Expo's page no longer loads a common chunk; scripts/build/page.ts needs updating.");
-  fs.writeFileSync(
-    file,
-    page
-      .replace(commonTag, "")
-      .replace("</head>", `<meta name="common-code" content="${commonPath}">${headTags}</head>`),
-  );
+  const head = [
+    `<meta name="common-code" content="${commonPath}">`,
+    `<script src="${writeEarlyScript(folder)}" async fetchpriority="high"></script>`,
+    headTags,
+  ];
+  fs.writeFileSync(file, page.replace(commonTag, "").replace("</head>", `${head.join("")}</head>`));
 }
