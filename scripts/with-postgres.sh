@@ -1,5 +1,6 @@
 #!/usr/bin/env bash
-# Runs a command with TEST_DATABASE_URL naming a throwaway PostgreSQL on a free loopback port.
+# Runs a command with TEST_DATABASE_URL naming a throwaway PostgreSQL on a free loopback port,
+# and TEST_DATABASE_RESTART holding a shell command that crashes it and starts it again.
 set -euo pipefail
 
 if ! compgen -G "/usr/lib/postgresql/*/bin/initdb" >/dev/null; then
@@ -21,5 +22,7 @@ postgres() { (cd "$folder" && "${as_owner[@]}" "$bin/$1" -D "$folder/data" "${@:
 trap 'postgres pg_ctl stop -m immediate || true; rm -rf "$folder"' EXIT
 postgres initdb -U postgres -A trust -E UTF8 --locale C.UTF-8 --no-sync
 postgres pg_ctl start -w -l "$folder/log" -o "-h 127.0.0.1 -p $port -k $folder -c max_connections=300"
+restart=("${as_owner[@]}" "$bin/pg_ctl" -D "$folder/data" restart -w -m immediate -l "$folder/log")
 
-TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"
+TEST_DATABASE_RESTART="cd $folder && ${restart[*]@Q}" \
+  TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"

@@ -2,19 +2,19 @@ import fs from "node:fs";
 import path from "node:path";
 import { z } from "zod/v3";
 import { email, newPassword } from "@shared/schemas/account";
-import { choice, wholeNumber } from "@shared/schemas/common";
+import { choice, numeral } from "@shared/schemas/common";
 import { OperatorError } from "./operatorError";
 
 const settings = z
   .object({
-    PORT: z.coerce.number().pipe(wholeNumber(0, 65535)).default(3000),
+    PORT: numeral(0, 65535).default(3000),
     HOST: z.string().default("127.0.0.1"),
     DATA_DIR: z.string().default("./data"),
     DATABASE_URL: z
       .string()
       .regex(/^(postgres(ql)?:\/\/.*|memory)$/, 'Give an address that starts with postgres://, or "memory"')
       .optional(),
-    TRUST_PROXY: z.coerce.number().pipe(wholeNumber(0, 10)).default(0),
+    TRUST_PROXY: numeral(0, 10).default(0),
     LOG_LEVEL: choice(["debug", "info", "warn", "error", "silent"]).default("info"),
     ADMIN_EMAIL: email.optional(),
     ADMIN_PASSWORD: newPassword.optional(),

@@ -23,6 +23,15 @@ export async function stageDump({ backupDir }: Config, db: Db): Promise<string> 
   return dump;
 }
 
+/** Names that start with a dot are uploads under way. */
+export function finishedFiles(folder: string): string[] {
+  return fs
+    .readdirSync(folder)
+    .filter((name) => !name.startsWith("."))
+    .map((name) => path.join(folder, name))
+    .flatMap((entry) => (fs.statSync(entry).isDirectory() ? finishedFiles(entry) : [entry]));
+}
+
 /** Media files never change and are read after the dump, so every file that it names is there. */
 export async function packBackup(
   { dataDir, mediaDir }: Config,
@@ -31,12 +40,7 @@ export async function packBackup(
   { withMedia }: { withMedia: boolean },
 ): Promise<void> {
   const draft = `${file}.partial`;
-  const media = withMedia && fs.existsSync(mediaDir) ? fs.readdirSync(mediaDir) : [];
-  // Names that start with a dot are uploads under way.
-  const sources = [
-    ...media.filter((name) => !name.startsWith(".")).map((name) => path.join(mediaDir, name)),
-    dump,
-  ];
+  const media = withMedia && fs.existsSync(mediaDir) ? finishedFiles(mediaDir) : [];
   try {
     await tar.create(
       {
@@ -51,7 +55,7 @@ export async function packBackup(
           if (path.resolve(entry.absolute) === dump) entry.path = DUMP_NAME;
         },
       },
-      sources.map((source) => path.relative(dataDir, source)),
+      [...media, dump].map((source) => path.relative(dataDir, source)),
     );
     moveIntoPlace(draft, file);
   } finally {
@@ -69,7 +73,7 @@ export async function unpackBackup(file: string, folder: string): Promise<void> 
       cwd: folder,
       strict: true,
       preserveOwner: false,
-      filter: (_name, entry) => "type" in entry && entry.type === "File",
+      filter: (_name, entry) => "type" in entry && ["File", "Link"].includes(entry.type),
     })
     .catch((error: NodeJS.ErrnoException) => {
       throw error.syscall ? error : damaged;

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { DrizzleQueryError } from "drizzle-orm";
-import { DUMP_NAME, packBackup, stageDump, unpackBackup } from "../backup/archive";
+import { DUMP_NAME, finishedFiles, packBackup, stageDump, unpackBackup } from "../backup/archive";
 import { holdsData, loadDump } from "../backup/dump";
 import { type Config, createDataDir } from "../config";
 import type { Db } from "../db/database";
@@ -16,10 +16,9 @@ import { datedName } from "./backup";
 /** Adds the files that are missing. One that is there is the same file, since a name is never used twice. */
 function addMedia(from: string, mediaDir: string): void {
   if (!fs.existsSync(from)) return;
-  for (const name of fs.readdirSync(from, { recursive: true, encoding: "utf8" })) {
-    const source = path.join(from, name);
-    const target = path.join(mediaDir, name);
-    if (!fs.statSync(source).isFile() || fs.existsSync(target)) continue;
+  for (const source of finishedFiles(from)) {
+    const target = path.join(mediaDir, path.relative(from, source));
+    if (fs.existsSync(target)) continue;
     fs.mkdirSync(path.dirname(target), { recursive: true });
     // Copied, as the media folder may be on another disk.
     fs.copyFileSync(source, `${target}.partial`);
@@ -55,9 +54,9 @@ export async function restore(config: Config, file: string, overwrite: boolean):
   createDataDir(config);
   const folder = fs.mkdtempSync(path.join(config.dataDir, "restoring-"));
   try {
+    await unpackBackup(file, folder);
     const { db, peers, close } = await openDatabase(config, createLogger(config));
     try {
-      await unpackBackup(file, folder);
       const replaced = await setAside(config, db, overwrite);
       await db
         .transaction(async (tx) => {

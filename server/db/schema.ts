@@ -227,7 +227,10 @@ export const officers = pgTable("officers", {
   id: id(),
   officeTitle: text().notNull(),
   holderName: text().notNull(),
-  order: integer().notNull(),
+  // An entry without a place goes last.
+  order: integer()
+    .notNull()
+    .$defaultFn(() => sql`(select coalesce(max("order"), 0) + 1 from officers)`),
   version: version(),
 });
 

@@ -20,6 +20,7 @@ const HALF_CHARACTER = /[\uD800-\uDFFF]/u;
 export function anyText(max: number): z.ZodType<string> {
   return z
     .string({ required_error: "Fill this in", invalid_type_error: "This must be text" })
+    .describe(`At most ${max} characters`)
     .trim()
     .refine((value) => value.length <= max || [...value].length <= max, `Use at most ${max} characters`)
     .refine((value) => !value.includes("\0"), "Remove the NUL character")
@@ -49,6 +50,11 @@ export function amount(min: number, max: number): z.ZodNumber {
 
 export function wholeNumber(min: number, max: number): z.ZodNumber {
   return amount(min, max).int("Enter a whole number");
+}
+
+/** A whole number that arrives as text, in an address or a setting. */
+export function numeral(min: number, max: number): z.ZodPipeline<z.ZodNumber, z.ZodNumber> {
+  return z.coerce.number({ invalid_type_error: "Enter a number" }).pipe(wholeNumber(min, max));
 }
 
 /** Both ranges are wide, so that a swapped pair reaches `inAustralia` and has its cause named. */
@@ -95,7 +101,7 @@ export const version = wholeNumber(0, 2 ** 31 - 1).optional();
 
 export const pageQuery = z.object({
   cursor: z.string().max(2000).optional(),
-  limit: z.coerce.number().pipe(wholeNumber(1, LIMITS.page)).default(LIMITS.defaultPage),
+  limit: numeral(1, LIMITS.page).default(LIMITS.defaultPage),
 });
 export const searchQuery = pageQuery.extend({ q: anyText(LIMITS.line).optional() });
 

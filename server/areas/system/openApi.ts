@@ -15,6 +15,7 @@ function jsonSchema(schema: z.ZodTypeAny): object {
   return zodToJsonSchema(schema, {
     target: "openApi3",
     $refStrategy: "none",
+    pipeStrategy: "output",
     removeAdditionalStrategy: "strict",
   });
 }
@@ -23,12 +24,14 @@ function json(schema: z.ZodTypeAny): object {
   return { "application/json": { schema: jsonSchema(schema) } };
 }
 
-function parameters(place: "path" | "query", schema: z.AnyZodObject | undefined): object[] {
-  return Object.entries<z.ZodTypeAny>(schema?.shape ?? {}).map(([name, field]) => ({
+function parameters(place: "path" | "query", fields: z.AnyZodObject | undefined): object[] {
+  if (!fields) return [];
+  const { properties, required = [] } = jsonSchema(fields) as { properties: object; required?: string[] };
+  return Object.entries(properties).map(([name, schema]: [string, unknown]) => ({
     name,
     in: place,
-    required: !field.isOptional(),
-    schema: jsonSchema(field),
+    required: required.includes(name),
+    schema,
   }));
 }
 
