@@ -96,11 +96,10 @@ export const events = pgTable(
     version: version(),
   },
   (t) => [
-    // With the end in the index, a search for what is upcoming skips past events without reading them.
-    index("events_by_start").on(t.startsAt, t.id, t.endsAt),
-    index("events_by_end").on(t.endsAt),
+    index("events_by_start").on(t.startsAt, t.id),
+    index("events_by_length").on(sql`(ends_at - starts_at)`),
     index("events_featured")
-      .on(t.startsAt, t.id, t.endsAt)
+      .on(t.startsAt, t.id)
       .where(sql`featured`),
   ],
 );

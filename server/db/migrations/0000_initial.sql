@@ -194,9 +194,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "attempts_by_expiry" ON "attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "centres_by_name" ON "centres" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_user" ON "estimates" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "events_by_start" ON "events" USING btree ("starts_at","id","ends_at");--> statement-breakpoint
-CREATE INDEX "events_by_end" ON "events" USING btree ("ends_at");--> statement-breakpoint
-CREATE INDEX "events_featured" ON "events" USING btree ("starts_at","id","ends_at") WHERE featured;--> statement-breakpoint
+CREATE INDEX "events_by_start" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_by_length" ON "events" USING btree ((ends_at - starts_at));--> statement-breakpoint
+CREATE INDEX "events_featured" ON "events" USING btree ("starts_at","id") WHERE featured;--> statement-breakpoint
 CREATE UNIQUE INDEX "letters_once" ON "letters" USING btree ("user_id","request_id");--> statement-breakpoint
 CREATE INDEX "letters_by_date" ON "letters" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "letters_by_status" ON "letters" USING btree ("status","created_at","id");--> statement-breakpoint
