@@ -1,7 +1,6 @@
 import { create } from "zustand";
 import type { Prayer } from "@shared/schemas/prayerDay";
 import { deviceStore } from "@/lib/deviceStore";
-import { reportCrash } from "@/platform/crashReports";
 import { notifier } from "@/platform/notifier";
 import type { Permission } from "@/platform/notifierTypes";
 
@@ -20,11 +19,11 @@ export const useNotificationSettings = deviceStore<NotificationSettings>("notifi
 export const usePermission = create<Permission | null>(() => null);
 
 export function checkPermission(): void {
-  notifier.permission().then((permission) => usePermission.setState(permission, true), reportCrash);
+  notifier.permission().then((permission) => usePermission.setState(permission, true), console.error);
 }
 
 export function askPermission(): void {
-  notifier.register().then(checkPermission, reportCrash);
+  notifier.register().then(checkPermission, console.error);
 }
 
 export function setReminder(prayer: Prayer, on: boolean): void {

@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 import { LIMITS } from "@shared/limits";
 import { deviceStore } from "@/lib/deviceStore";
-import { reportCrash } from "@/platform/crashReports";
 import { notifier } from "@/platform/notifier";
 import { useNotices } from "@/queries/notices";
 import { refreshPlaces } from "@/queries/registrations";
@@ -20,6 +19,6 @@ export function useRaisedNotices(): void {
     void refreshPlaces();
     if (!useNotificationSettings.getState().pushEnabled) return;
     for (const { id, title, body } of fresh.reverse())
-      notifier.raise({ id, title, body, path: "/notices" }).catch(reportCrash);
+      notifier.raise({ id, title, body, path: "/notices" }).catch(console.error);
   }, [notices]);
 }

@@ -1,6 +1,5 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { reportCrash } from "@/platform/crashReports";
 import { notifier } from "@/platform/notifier";
 import { useTimetable } from "@/queries/timetable";
 import { checkPermission, useNotificationSettings, usePermission } from "@/stores/notifications";
@@ -18,7 +17,7 @@ export function useReminders(): void {
       checkPermission();
       if (permission === null) return;
       const plan = timetable && permission === "allowed" ? planReminders(timetable, chosen, Date.now()) : [];
-      notifier.schedule(plan).catch(reportCrash);
+      notifier.schedule(plan).catch(console.error);
     }
     update();
     const foreground = AppState.addEventListener("change", (status) => status === "active" && update());

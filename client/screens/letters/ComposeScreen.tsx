@@ -18,7 +18,7 @@ export function ComposeScreen({ route, navigation }: ScreenProps<"Compose">): Re
           key={`${user.id} ${draftId}`}
           userId={user.id}
           draftId={draftId}
-          officerId={route.params?.officerId}
+          officerId={id.safeParse(route.params?.officerId).data}
           // With the draft in the address, a browser's reload comes back to it.
           onKept={() => route.params?.draftId === draftId || navigation.setParams({ draftId })}
           onSaved={() => navigation.popTo("Letters")}

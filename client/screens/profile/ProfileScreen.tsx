@@ -13,7 +13,6 @@ import { Screen } from "@/components/Screen";
 import { STATE_OPTIONS } from "@/components/stateOptions";
 import { SwitchRow } from "@/components/SwitchRow";
 import type { ScreenProps } from "@/navigation/types";
-import { reportCrash } from "@/platform/crashReports";
 import { signOut } from "@/queries/profile";
 import { setPushEnabled, setReminder, useNotificationSettings } from "@/stores/notifications";
 import { useUser } from "@/stores/session";
@@ -111,7 +110,7 @@ export function ProfileScreen({ navigation: { navigate } }: ScreenProps<"Profile
           label="Sign out"
           icon="log-out-outline"
           variant="secondary"
-          onPress={() => void signOut().catch(reportCrash)}
+          onPress={() => void signOut().catch(console.error)}
         />
       )}
 

@@ -7,7 +7,7 @@ export interface Passage {
 export const PRIVACY: Passage[] = [
   {
     title: "As a guest",
-    text: "You need no account to read, listen or watch. Those requests carry no name or account, even when you are signed in. Like any server, the organisation’s sees your internet address. It uses it, in memory only, to count a view once a day and to slow down abuse.",
+    text: "You need no account to read, listen or watch. Those requests carry no name or account, even when you are signed in. The organisation’s server sees your internet address, and remembers it in scrambled form to count a view once a day. After a wrong password, it keeps both that and the e-mail address, scrambled, for a short while to limit guessing.",
   },
   {
     title: "Your account",
@@ -31,7 +31,7 @@ export const PRIVACY: Passage[] = [
   },
   {
     title: "Deleting your account",
-    text: "You can do this from Profile. It erases your account, letters, estimates and notices, and leaves your registrations cancelled and nameless. Backups and exports made earlier last until the organisation deletes them.",
+    text: "You can do this from Profile. It erases your account, letters, estimates and notices, and leaves your registrations cancelled and nameless. The server’s daily backups hold them for about a week more, and any other backup or export until the organisation deletes it.",
   },
 ];
 
