@@ -1,16 +1,18 @@
 import { z } from "zod/v3";
 import { LIMITS } from "../limits";
 import { role, user } from "../schemas/account";
-import { byId, date, page, pageQuery, searchQuery, state, timestamp } from "../schemas/common";
+import { byId, choice, date, page, pageQuery, searchQuery, state, timestamp } from "../schemas/common";
 import { ageGroup, contributionRate, rateInput } from "../schemas/contribution";
 import { registration } from "../schemas/event";
 import { letter, sentStatus } from "../schemas/letter";
 import { organisation, organisationInput, pledge, pledgeId, pledgeInput } from "../schemas/organisation";
 import { prayerDayInput } from "../schemas/prayerDay";
+import { dayKey, dayTimesInput, versionedDay } from "../schemas/prayerDayEdit";
 import { route } from "./route";
 
 const read = { method: "GET", access: "admin" } as const;
 const put = { method: "PUT", access: "admin" } as const;
+const remove = { method: "DELETE", access: "admin" } as const;
 const patch = { method: "PATCH", access: "admin", params: byId } as const;
 
 export const registrant = registration.extend({
@@ -19,7 +21,32 @@ export const registrant = registration.extend({
 });
 export const receivedLetter = letter.extend({ senderName: z.string() });
 
+export type Registrant = z.output<typeof registrant>;
+export type ReceivedLetter = z.output<typeof receivedLetter>;
+
 export const adminRoutes = {
+  prayerDays: route({
+    ...read,
+    path: "/admin/prayer-days",
+    summary: "A state's published days in order, starting at `from`",
+    query: pageQuery.extend({ state, from: date.optional(), cursor: date.optional() }),
+    output: page(versionedDay),
+  }),
+  prayerDay: route({
+    ...read,
+    path: "/admin/prayer-days/:state/:date",
+    summary: "One prayer day, with its version",
+    params: dayKey,
+    output: versionedDay,
+  }),
+  putPrayerDay: route({
+    ...put,
+    path: "/admin/prayer-days/:state/:date",
+    summary: "Add or replace one prayer day; an empty `version` only adds",
+    params: dayKey,
+    body: dayTimesInput,
+    output: versionedDay,
+  }),
   putPrayerDays: route({
     ...put,
     path: "/admin/prayer-days",
@@ -29,11 +56,10 @@ export const adminRoutes = {
     output: z.object({ saved: z.number() }),
   }),
   deletePrayerDay: route({
-    method: "DELETE",
-    access: "admin",
+    ...remove,
     path: "/admin/prayer-days/:state/:date",
     summary: "Withdraw one prayer day",
-    params: z.object({ state, date }),
+    params: dayKey,
   }),
   putPledge: route({
     ...put,
@@ -43,6 +69,12 @@ export const adminRoutes = {
     body: pledgeInput,
     output: pledge,
   }),
+  deletePledge: route({
+    ...remove,
+    path: "/admin/pledges/:id",
+    summary: "Withdraw a pledge",
+    params: z.object({ id: pledgeId }),
+  }),
   putRate: route({
     ...put,
     path: "/admin/contribution-rates/:ageGroup",
@@ -50,6 +82,20 @@ export const adminRoutes = {
     params: z.object({ ageGroup }),
     body: rateInput,
     output: contributionRate,
+  }),
+  deleteRate: route({
+    ...remove,
+    path: "/admin/contribution-rates/:ageGroup",
+    summary: "Withdraw a contribution rate",
+    params: z.object({ ageGroup }),
+  }),
+  moveOfficer: route({
+    method: "POST",
+    access: "admin",
+    path: "/admin/officers/:id/move",
+    summary: "Move a directory entry one place up or down",
+    params: byId,
+    body: z.object({ direction: choice(["up", "down"]) }),
   }),
   putOrganisation: route({
     ...put,
@@ -82,8 +128,8 @@ export const adminRoutes = {
   setLetterStatus: route({
     ...patch,
     path: "/admin/letters/:id",
-    summary: "Change a letter's status",
-    body: z.object({ status: sentStatus }),
+    summary: "Change a letter's status; with `from`, only if it still has that one",
+    body: z.object({ status: sentStatus, from: sentStatus.optional() }),
     output: letter,
   }),
   people: route({

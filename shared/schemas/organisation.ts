@@ -36,7 +36,8 @@ export type Pledge = z.output<typeof pledge>;
 export const officerInput = z.object({
   officeTitle: text(LIMITS.title),
   holderName: text(LIMITS.name),
-  order: wholeNumber(0, 100_000),
+  /** Left out, a new entry goes last and an edited one stays where it is. */
+  order: wholeNumber(0, 100_000).optional(),
   version,
 });
 export const officer = z.object({

@@ -25,7 +25,7 @@ export const prayerDay = z.object({
 });
 export type PrayerDay = z.output<typeof prayerDay>;
 
-export const prayerDayInput = prayerDay.superRefine((day, context) => {
+export function inOrder(day: Record<Prayer, string>, context: z.RefinementCtx): void {
   PRAYERS.forEach((prayer, index) => {
     const earlier = PRAYERS[index - 1];
     if (earlier === undefined || day[prayer] > day[earlier]) return;
@@ -35,7 +35,9 @@ export const prayerDayInput = prayerDay.superRefine((day, context) => {
       message: `${PRAYER_NAMES[prayer].name} (${day[prayer]}) must be later than ${PRAYER_NAMES[earlier].name} (${day[earlier]})`,
     });
   });
-});
+}
+
+export const prayerDayInput = prayerDay.superRefine(inOrder);
 
 /** A zone's UTC offset in minutes, in force from an instant until the next entry. */
 export const zoneOffset = z.object({ from: z.string(), minutes: z.number() });

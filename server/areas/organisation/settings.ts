@@ -1,3 +1,4 @@
+import { randomInt } from "node:crypto";
 import { desc, eq, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { adminRoutes } from "@shared/routes/admin";
@@ -6,7 +7,7 @@ import type { Db } from "../../db/database";
 import { wholeList } from "../../db/paging";
 import { contributionRates, organisation, pledges } from "../../db/schema";
 import { type Endpoint, endpoint } from "../../http/endpoint";
-import { editConflict } from "../../http/errors";
+import { editConflict, found } from "../../http/errors";
 import type { Topic } from "../../http/readCache";
 
 const topics: Topic[] = ["organisation"];
@@ -18,17 +19,21 @@ async function save<T extends PgTable & { version: PgColumn }>(
   key: PgColumn,
   { version, ...values }: T["$inferInsert"] & { version?: number },
 ): Promise<T["$inferSelect"]> {
-  const [row] = await db
-    .insert(table as PgTable)
-    .values(values)
-    .onConflictDoUpdate({
-      target: key,
-      set: { ...values, version: sql`${table.version} + 1` },
-      setWhere: version === undefined ? undefined : eq(table.version, version),
-    })
-    .returning();
-  if (!row) throw editConflict();
-  return row;
+  return db.transaction(async (tx) => {
+    const [row] = await tx
+      .insert(table as PgTable)
+      // Not 1, so that a row which is deleted and made again does not match an editor left open on the old one.
+      .values({ ...values, version: randomInt(1, 2 ** 30) })
+      .onConflictDoUpdate({
+        target: key,
+        set: { ...values, version: sql`${table.version} + 1` },
+        setWhere: version === undefined ? undefined : eq(table.version, version),
+      })
+      .returning();
+    // An edit of a row that has since been deleted arrives as an insert, and is rolled back.
+    if (!row || (version && row.version !== version + 1)) throw editConflict();
+    return row;
+  });
 }
 
 export const settingEndpoints: Endpoint[] = [
@@ -46,6 +51,9 @@ export const settingEndpoints: Endpoint[] = [
   endpoint(adminRoutes.putPledge, { changes: topics }, ({ db, params, body }) =>
     save(db, pledges, pledges.id, { ...params, ...body, updatedAt: new Date() }),
   ),
+  endpoint(adminRoutes.deletePledge, { changes: topics }, async ({ db, params }) => {
+    found(await db.delete(pledges).where(eq(pledges.id, params.id)).returning());
+  }),
 
   endpoint(contentRoutes.rates, { cache: { topics } }, async ({ db }) =>
     wholeList(await db.select().from(contributionRates).orderBy(desc(contributionRates.ageGroup))),
@@ -53,4 +61,9 @@ export const settingEndpoints: Endpoint[] = [
   endpoint(adminRoutes.putRate, { changes: topics }, ({ db, params, body }) =>
     save(db, contributionRates, contributionRates.ageGroup, { ...params, ...body, updatedAt: new Date() }),
   ),
+  endpoint(adminRoutes.deleteRate, { changes: topics }, async ({ db, params }) => {
+    found(
+      await db.delete(contributionRates).where(eq(contributionRates.ageGroup, params.ageGroup)).returning(),
+    );
+  }),
 ];

@@ -8,8 +8,9 @@ import { daysBetween } from "@shared/time/wallClock";
 import { wholeList } from "../../db/paging";
 import { prayerDays } from "../../db/schema";
 import { type Endpoint, endpoint } from "../../http/endpoint";
-import { found, invalid } from "../../http/errors";
+import { invalid } from "../../http/errors";
 import { zoneOffsets } from "../../services/zones";
+import { singleDayEndpoints } from "./singleDays";
 
 function refuseRepeats(days: PrayerDay[]): void {
   const seen = new Set<string>();
@@ -48,12 +49,5 @@ export const prayerDayEndpoints: Endpoint[] = [
     return { saved: items.length };
   }),
 
-  endpoint(adminRoutes.deletePrayerDay, { changes: ["prayerDays"] }, async ({ db, params }) => {
-    found(
-      await db
-        .delete(prayerDays)
-        .where(and(eq(prayerDays.state, params.state), eq(prayerDays.date, params.date)))
-        .returning(),
-    );
-  }),
+  ...singleDayEndpoints,
 ];

@@ -1,0 +1,25 @@
+import { z } from "zod/v3";
+import { inOrder, type PrayerDay, prayerDay } from "./prayerDay";
+
+/** A day's version is its six times, so an import needs no counter to make an open editor stale. */
+export const versionedDay = prayerDay.extend({ id: z.string(), version: z.string() });
+export type VersionedDay = z.output<typeof versionedDay>;
+
+/** The version of a day that is not published. */
+export const NO_DAY = "";
+
+export const dayKey = prayerDay.pick({ state: true, date: true });
+
+export const dayTimesInput = prayerDay
+  .omit({ state: true, date: true })
+  .extend({
+    version: z
+      .string()
+      .regex(/^(\d\d:\d\d){0,6}$/, "This is not a day's version")
+      .optional(),
+  })
+  .superRefine(inOrder);
+
+export function dayId({ state, date }: Pick<PrayerDay, "state" | "date">): string {
+  return `${state}_${date}`;
+}
