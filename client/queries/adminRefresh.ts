@@ -7,3 +7,8 @@ import { queryClient } from "./client";
 export function refreshAfterWrite(): Promise<void> {
   return queryClient.invalidateQueries();
 }
+
+/** A write's outcome, without waiting for the refresh. A refusal refreshes too, as it means that ours is stale. */
+export function written<T>(write: Promise<T>): Promise<T> {
+  return write.finally(() => void refreshAfterWrite());
+}
