@@ -32,7 +32,8 @@ export function reachPlaces(rings: Line[], towns: Point[]): Line[] {
   const drowned = towns.map(({ lat, lng }): Corner => [lng, lat]).filter((place) => !isAshore(place, rings));
 
   let coast = rings.map((ring) => divided(ring, drowned));
-  for (const place of drowned) {
+  // Twice over, since a pull towards one town can fall short or undo another.
+  for (const place of [...drowned, ...drowned]) {
     const nearest = coast
       .flat()
       .reduce((best, corner) => (gap(corner, place) < gap(best, place) ? corner : best));

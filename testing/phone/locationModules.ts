@@ -61,3 +61,6 @@ jest.mock("react-native-maps", () => {
 });
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+// The real library, in the one build of it that Jest can load.
+jest.mock("supercluster", () => require("../../node_modules/supercluster/dist/supercluster.js"));

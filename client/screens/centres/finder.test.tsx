@@ -120,15 +120,17 @@ describe("location", () => {
   });
 
   test("when late, holds nothing up, gives way to a suburb, and is used if it comes", async () => {
-    const timers = jest.spyOn(globalThis, "setTimeout");
     let arrive;
     await openFinder({ permission: "granted", current: new Promise((resolve) => (arrive = resolve)) });
     await expectListed(A_TO_Z);
-    expect(await screen.findByText("Finding your location…")).toBeVisible();
 
-    // Runs whatever is due within ten seconds, in place of waiting for it.
-    act(() => timers.mock.calls.forEach(([run, delay = 0]) => delay > 5000 && delay < 10_000 && run()));
-    timers.mockRestore();
+    // A return to the app starts the wait again, this time on a clock that the test winds on.
+    jest.useFakeTimers();
+    returnToApp();
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.getByText("Finding your location…")).toBeVisible();
+    await act(() => jest.advanceTimersByTimeAsync(9000));
+    jest.useRealTimers();
     expect(screen.getByText(/Your location has not come through/)).toBeVisible();
     expect(screen.getByRole("button", { name: "Choose a suburb" })).toBeVisible();
 

@@ -19,12 +19,14 @@ const PAUSE_IN_TYPING = 250;
 
 export function FinderMap({ listing, origin = null, subject, style, children, ...map }: Props): ReactElement {
   // During a search the map catches up at each pause, so that a keystroke never waits for it.
-  const [paused, setPaused] = useState({ listing, subject });
+  const [shown, setShown] = useState({ listing, subject });
+  const behind = shown.listing !== listing || shown.subject !== subject;
+  if (behind && !listing.searching) setShown({ listing, subject });
   useEffect(() => {
-    const timer = setTimeout(() => setPaused({ listing, subject }), listing.searching ? PAUSE_IN_TYPING : 0);
+    if (!behind) return;
+    const timer = setTimeout(() => setShown({ listing, subject }), PAUSE_IN_TYPING);
     return () => clearTimeout(timer);
-  }, [listing, subject]);
-  const shown = listing.searching ? paused : { listing, subject };
+  }, [behind, listing, subject]);
 
   const pins = useMemo(
     () =>
