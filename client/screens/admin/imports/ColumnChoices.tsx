@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { type Layout, NO_COLUMN } from "@shared/schemas/importPreview";
-import { AppText } from "@/components/AppText";
 import { Choice, Section, Wrapping } from "./parts";
 
 interface Props {
@@ -8,11 +7,10 @@ interface Props {
   layout: Layout;
   /** The choices so far, as the server takes them: "asr:H,month:none". */
   chosen: string | undefined;
-  notes: string[];
   onChange(chosen: string): void;
 }
 
-export function ColumnChoices({ fields, layout, chosen, notes, onChange }: Props): ReactElement {
+export function ColumnChoices({ fields, layout, chosen, onChange }: Props): ReactElement {
   const options = [
     ...layout.columns.map(({ letter, heading, sample }) => ({
       value: letter,
@@ -43,11 +41,6 @@ export function ColumnChoices({ fields, layout, chosen, notes, onChange }: Props
           />
         ))}
       </Wrapping>
-      {notes.map((note) => (
-        <AppText key={note} variant="detail" colour="textMuted">
-          {note}
-        </AppText>
-      ))}
     </Section>
   );
 }

@@ -26,7 +26,7 @@ const typedMinutes = z.record(
 );
 const NO_MINUTES = Object.fromEntries(PRAYERS.map((prayer) => [prayer, "0"]));
 
-export function DraftForm({ onDraft }: { onDraft(draft: Draft): void }): ReactElement {
+export function DraftForm({ busy, onDraft }: { busy: boolean; onDraft(draft: Draft): void }): ReactElement {
   const range = useStatesAndYear();
   const [method, setMethod] = useState<Method>("MuslimWorldLeague");
   const [asr, setAsr] = useState<Draft["asr"]>("standard");
@@ -62,7 +62,7 @@ export function DraftForm({ onDraft }: { onDraft(draft: Draft): void }): ReactEl
           </View>
         ))}
       </Wrapping>
-      <Button label="Preview the draft" onPress={form.submit} />
+      <Button label="Preview the draft" busy={busy} onPress={form.submit} />
     </>
   );
 }

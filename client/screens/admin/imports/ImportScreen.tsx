@@ -9,10 +9,9 @@ import { StateMessage } from "@/components/StateMessage";
 import { useIsWide } from "@/hooks/useIsWide";
 import type { PickedFile } from "@/platform/pickFile";
 import { GAP, GUTTER } from "@/theme";
-import { ChangeRow } from "./ChangeRow";
+import { ChangeList } from "./ChangeList";
 import { ColumnChoices } from "./ColumnChoices";
-import { Paged } from "./Paged";
-import { Choice, Section } from "./parts";
+import { Choice } from "./parts";
 import { PreviewCard } from "./PreviewCard";
 import { PublishControls } from "./PublishControls";
 import { SourceCard } from "./SourceCard";
@@ -104,27 +103,10 @@ export function ImportScreen<Item>(props: Props<Item>): ReactElement {
               fields={subject.fields}
               layout={layout}
               chosen={choices.columns}
-              notes={shown.preview.notes}
               onChange={(columns) => choose({ columns })}
             />
           )}
-          {shown && shown.preview.changes.length > 0 && (
-            <Section title="Added and changed">
-              <Paged
-                what={`${subject.noun}s`}
-                list={shown.preview.changes}
-                size={31}
-                render={({ index, before }) => (
-                  <ChangeRow
-                    key={index}
-                    subject={subject}
-                    item={shown.preview.items[index] as Item}
-                    before={before}
-                  />
-                )}
-              />
-            </Section>
-          )}
+          {shown && <ChangeList subject={subject} preview={shown.preview} />}
           {!isWide && downloads}
         </View>
       </View>

@@ -25,7 +25,12 @@ export function ImportTimetableScreen(): ReactElement {
         subject={TIMETABLE}
         session={session}
         onFile={(name, file) => session.open(name, (choices) => previewTimetable(file, choices))}
-        draft={<DraftForm onDraft={(draft) => session.open("the draft", () => draftTimetable(draft))} />}
+        draft={
+          <DraftForm
+            busy={session.busy}
+            onDraft={(draft) => session.open("the draft", () => draftTimetable(draft))}
+          />
+        }
         questions={
           preview && (
             <TimetableQuestions preview={preview} choices={session.choices} onChoose={session.choose} />

@@ -21,7 +21,7 @@ interface Props<Item> {
 
 export function PreviewCard<Item>(props: Props<Item>): ReactElement {
   const { subject, name, preview, questions, asked, publishControls } = props;
-  const { items, changes, problems, warnings, needs } = preview;
+  const { items, changes, problems, warnings, notes, needs } = preview;
   const added = changes.filter(({ before }) => !before).length;
 
   if (needs.length > 0)
@@ -42,6 +42,11 @@ export function PreviewCard<Item>(props: Props<Item>): ReactElement {
         {problems.length > 0 && <Badge label={formatCount(problems.length, "problem")} tone="danger" />}
       </Wrapping>
       {questions}
+      {notes.map((note) => (
+        <AppText key={note} variant="detail" colour="textMuted">
+          {note}
+        </AppText>
+      ))}
       {warnings.map((text) => text !== asked && <InlineMessage key={text} tone="gold" text={text} />)}
       <Paged
         what="problems"

@@ -43,15 +43,15 @@ export const TIMETABLE: Subject<PrayerDay> = {
 export const CENTRES: Subject<ImportedCentre> = {
   noun: "centre",
   fields: CENTRE_FIELDS,
-  valueWidth: 190,
+  valueWidth: 150,
   title: ({ name }) => name,
   values: (centre) => [
     [CENTRE_FIELDS.kind, CENTRE_KIND_NAMES[centre.kind]],
     [CENTRE_FIELDS.suburb, `${centre.suburb} ${centre.state}`],
     [CENTRE_FIELDS.addressText, centre.addressText],
     ["Coordinates", `${centre.lat}, ${centre.lng}`],
-    [CENTRE_FIELDS.fridayTime, centre.fridayTime ? formatClock(centre.fridayTime) : "None"],
-    [CENTRE_FIELDS.phone, centre.phone ?? "None"],
+    [CENTRE_FIELDS.fridayTime, centre.fridayTime ? formatClock(centre.fridayTime) : "none"],
+    [CENTRE_FIELDS.phone, centre.phone ?? "none"],
   ],
   span: statesOf,
   publish: publishCentres,

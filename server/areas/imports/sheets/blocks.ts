@@ -42,22 +42,19 @@ export function blocksOf(kind: TableKind<string>, { name, rows }: Sheet): Block[
 }
 
 /** A table whose headings are unknown or absent, so that the admin can still say which column is which. */
-export function unnamedBlocks(kind: TableKind<string>, { name, rows }: Sheet): Block[] {
+export function unnamedBlock(kind: TableKind<string>, { name, rows }: Sheet): Block {
   const first = rows.findIndex((cells) => kind.isRecord(cells));
-  if (first < 0) return [];
   const numbered = rows.map((cells, index) => ({ row: index + 1, cells }));
   const width = rows.reduce((widest, cells) => Math.max(widest, cells.length), 0);
   const above = rows[first - 1] ?? [];
   const hasHeader = above.filter(Boolean).length >= LEAST_KNOWN_HEADINGS && !/\d[:.]\d\d/.test(above.join());
   const headings = Array.from({ length: width }, (_, index) => (hasHeader && above[index]) || "");
   const filled = ({ cells }: { cells: string[] }): boolean => cells.some(Boolean);
-  return [
-    {
-      sheet: name,
-      header: { row: hasHeader ? first : first + 1, headings },
-      rows: numbered.slice(hasHeader ? first : 0).filter(filled),
-    },
-  ];
+  return {
+    sheet: name,
+    header: { row: hasHeader ? first : first + 1, headings },
+    rows: numbered.slice(hasHeader ? first : 0).filter(filled),
+  };
 }
 
 export function columnsOf(kind: TableKind<string>, { header, rows }: Block): Column[] {

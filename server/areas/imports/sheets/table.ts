@@ -1,11 +1,13 @@
 import type { Findings, SheetChoices } from "@shared/schemas/importPreview";
 import { invalid } from "../../../http/errors";
-import { type Block, blocksOf, columnsOf, headerScore, unnamedBlocks } from "./blocks";
+import { type Block, blocksOf, columnsOf, headerScore, unnamedBlock } from "./blocks";
 import { columnText, layoutOf, mapColumns, mapLaterColumns, type Mapping, type TableKind } from "./columns";
 import { readSheets } from "./readSheets";
 import { firstFew, type Place, placeText, quoted, refused, type Sheet } from "./sheet";
 
 const MOST_HEADERS = 2000;
+const MOST_CAPTIONS = 250;
+const OPENING_ROWS = 200;
 
 export interface TableRow<F extends string> {
   place: Place;
@@ -22,16 +24,26 @@ export interface Table<F extends string> {
   findings: Findings;
 }
 
+function likeness(kind: TableKind<string>, cells: string[]): number {
+  return headerScore(kind, cells) || Number(kind.isRecord(cells));
+}
+
+function hasRecord(kind: TableKind<string>, { rows }: Block): boolean {
+  return rows.some(({ cells }) => kind.isRecord(cells));
+}
+
+/** Only a sheet's opening is searched, so that a large file of something else is refused quickly. */
+function opensWithTable(kind: TableKind<string>, { rows }: Sheet): boolean {
+  const opening = rows.filter((cells) => cells.some(Boolean)).slice(0, OPENING_ROWS);
+  return opening.some((cells) => likeness(kind, cells) > 0);
+}
+
 function findBlocks(kind: TableKind<string>, sheets: Sheet[]): Block[] {
-  const all = sheets.map((sheet) => blocksOf(kind, sheet));
-  if (all.flat().length > MOST_HEADERS) throw refused(`This file has more than ${MOST_HEADERS} header rows.`);
-  if (all.some((blocks) => blocks.length > 1))
-    return all
-      .filter((blocks) => blocks.length > 1 || blocks[0]?.rows.some(({ cells }) => kind.isRecord(cells)))
-      .flat();
-  const unnamed = sheets.flatMap((sheet) => unnamedBlocks(kind, sheet));
-  if (unnamed.length === 0) throw refused(kind.notFound);
-  return unnamed;
+  const tables = sheets.filter((sheet) => opensWithTable(kind, sheet));
+  if (tables.length === 0) throw refused(kind.notFound);
+  const blocks = tables.flatMap((sheet) => blocksOf(kind, sheet));
+  if (blocks.length > MOST_HEADERS) throw refused(`This file has more than ${MOST_HEADERS} header rows.`);
+  return blocks.some(({ header }) => header) ? blocks : tables.map((sheet) => unnamedBlock(kind, sheet));
 }
 
 function valuesOf<F extends string>(mapping: Mapping<F>, cells: string[]): Partial<Record<F, string>> {
@@ -58,11 +70,12 @@ export async function readTable<F extends string>(
   choices: SheetChoices,
   isEntry: (values: Partial<Record<F, string>>) => boolean,
 ): Promise<Table<F>> {
-  const sheets = await readSheets(bytes, (cells) => headerScore(kind, cells) || Number(kind.isRecord(cells)));
+  const sheets = await readSheets(bytes, (cells) => likeness(kind, cells));
   const wanted = sheets.filter(({ name }) => name === (choices.sheet ?? name));
   if (wanted.length === 0) throw invalid("sheet", `This file has no sheet called ${choices.sheet}.`);
   const blocks = findBlocks(kind, wanted);
-  const first = blocks.find(({ header, rows }) => header && rows.length > 0);
+  const headed = blocks.filter(({ header, rows }) => header && rows.length > 0);
+  const first = headed.find((block) => hasRecord(kind, block)) ?? headed[0];
   if (!first?.header) throw refused("This file has headings, but no rows below them.");
 
   const columns = columnsOf(kind, first);
@@ -108,7 +121,7 @@ export async function readTable<F extends string>(
       const unsplit = filled.length === 1 && kind.isRecord(filled.join().split(/[,;|\t]/));
       if (!unsplit && !isEntry(values) && !kind.isRecord(cells)) {
         passedOver.push(place);
-        captions.push(filled.join(" "));
+        if (captions.length < MOST_CAPTIONS) captions.push(filled.join(" "));
       } else if (unreadable) findings.problems.push({ ...place, message: unreadable });
       else if (unsplit)
         findings.problems.push({ ...place, message: "This row is all in one cell. Check its separators." });
@@ -130,6 +143,8 @@ export async function readTable<F extends string>(
     used.has(index) || samples.length === 0 ? [] : columnText(columns, index),
   );
   if (names.length > 0) findings.notes.push(`Sheets read: ${firstFew([...read], 12)}.`);
+  const unread = wanted.map(({ name }) => name).filter((name) => !read.has(name));
+  if (unread.length > 0) findings.notes.push(`Sheets with no such table: ${firstFew(unread, 12)}.`);
   if (unused.length > 0) findings.notes.push(`Not used: ${firstFew(unused, 12)}.`);
   if (passedOver.length > 0)
     findings.notes.push(`Passed over as titles or notes: ${firstFew(passedOver.map(placeText), 12)}.`);

@@ -12,6 +12,7 @@ export type Field = TimetableField | "weekday";
 
 const START = "begins?|beginning|starts?|starting";
 const CALL = "a[dt]haa?n|a[zd]aa?n|ezan";
+const SCHOOL = "hanafi|shafi+|standard";
 const CONGREGATION = "[ie]qaa?ma[a-z]*|ikamet?|jama[a-z]*|jamm?at|congregation[a-z]*";
 
 /** A whole word, which may have an article before it or a qualifier run on, as in "alfajr" and "fajrstart". */
@@ -37,7 +38,7 @@ const NAMES: Record<Prayer, { own: RegExp; english: RegExp }> = {
 const IS_START = new RegExp(`(${START})\\b`);
 const IS_CALL = new RegExp(`(${CALL})\\b`);
 const IS_CONGREGATION = new RegExp(`(${CONGREGATION})|\\b(jam|iq|j)\\b`);
-const QUALIFIER = new RegExp(`^(${START}|${CALL}|${CONGREGATION})( (prayer|times?))*$`);
+const QUALIFIER = new RegExp(`^(${START}|${CALL}|${CONGREGATION}|${SCHOOL})( (prayer|times?))*$`);
 
 export function isCongregation(heading: string): boolean {
   return IS_CONGREGATION.test(headingWords(heading));

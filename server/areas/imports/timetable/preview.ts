@@ -22,7 +22,8 @@ function isEntry(values: Partial<Record<Field, string>>): boolean {
   const times = PRAYERS.flatMap((prayer) => values[prayer] || []);
   if (times.filter(looksLikeTime).length >= 3) return true;
   const date = values.date ?? "";
-  return readDateCell(date, "dmy") !== null && (times.length > 0 || !readMonthCaption(date));
+  const isAlone = Object.values(values).filter(Boolean).length === 1;
+  return readDateCell(date, "dmy") !== null && !(isAlone && readMonthCaption(date));
 }
 
 function settleDateOrder({ rows, header, findings }: Table<Field>, chosen?: DateOrder): DateOrder | null {

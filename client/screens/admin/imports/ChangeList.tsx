@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import type { Preview } from "@shared/schemas/importPreview";
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { GAP, themedStyles } from "@/theme";
+import { Paged } from "./Paged";
+import { Section } from "./parts";
 import type { Subject } from "./subjects";
 
 interface Props<Item> {
@@ -11,7 +14,7 @@ interface Props<Item> {
   before: Item | null;
 }
 
-export function ChangeRow<Item>({ subject, item, before }: Props<Item>): ReactElement {
+function ChangeRow<Item>({ subject, item, before }: Props<Item>): ReactElement {
   const styles = useStyles();
   const earlier = before && subject.values(before);
   const title = subject.title(item);
@@ -42,6 +45,29 @@ export function ChangeRow<Item>({ subject, item, before }: Props<Item>): ReactEl
         ))}
       </View>
     </View>
+  );
+}
+
+/** What would be overwritten comes first, since that is what a mistake would cost. */
+export function ChangeList<Item>({
+  subject,
+  preview: { items, changes },
+}: {
+  subject: Subject<Item>;
+  preview: Preview<Item>;
+}): ReactElement | null {
+  if (changes.length === 0) return null;
+  return (
+    <Section title="Changed and added">
+      <Paged
+        what={`${subject.noun}s`}
+        list={[...changes.filter(({ before }) => before), ...changes.filter(({ before }) => !before)]}
+        size={31}
+        render={({ index, before }) => (
+          <ChangeRow key={index} subject={subject} item={items[index] as Item} before={before} />
+        )}
+      />
+    </Section>
   );
 }
 
