@@ -68,3 +68,13 @@ test("a letter to an office needs one that exists, and keeps its title once the 
   await expect(submit(member, toOffice)).rejects.toMatchObject(refused);
   expect(await lettersOf(member)).toMatchObject([{ recipientTitle: "Treasurer", officerId: null }]);
 });
+
+test("a stale inbox cannot undo another admin's status, though a retry goes through", async () => {
+  const member = await server.newMember();
+  const { id } = await submit(member);
+  const change = (status) =>
+    server.admin(adminRoutes.setLetterStatus, { params: { id }, body: { status, from: "submitted" } });
+  expect(await change("forwarded")).toEqual(await change("forwarded"));
+  await expect(change("received")).rejects.toMatchObject({ status: 409 });
+  expect(await lettersOf(member)).toMatchObject([{ status: "forwarded" }]);
+});

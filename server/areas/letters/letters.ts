@@ -6,7 +6,7 @@ import { type Db, only } from "../../db/database";
 import { newestFirst, readPage } from "../../db/paging";
 import { letters, officers, users } from "../../db/schema";
 import { type Endpoint, endpoint } from "../../http/endpoint";
-import { found, HttpError, invalid } from "../../http/errors";
+import { editConflict, found, HttpError, invalid } from "../../http/errors";
 
 async function titleOf(tx: Db, officerId: string | null): Promise<string> {
   if (officerId === null) return HEAD_TITLE;
@@ -74,13 +74,15 @@ export const letterEndpoints: Endpoint[] = [
     ),
   ),
 
-  endpoint(adminRoutes.setLetterStatus, {}, async ({ db, params, body }) =>
-    found(
-      await db
-        .update(letters)
-        .set({ ...body, updatedAt: new Date() })
-        .where(eq(letters.id, params.id))
-        .returning(),
-    ),
+  endpoint(adminRoutes.setLetterStatus, {}, ({ db, params, body: { status, from } }) =>
+    db.transaction(async (tx) => {
+      const isThisLetter = eq(letters.id, params.id);
+      const current = found(await tx.select().from(letters).where(isThisLetter).for("update"));
+      if (current.status === status) return current;
+      if (from && from !== current.status) throw editConflict();
+      return only(
+        await tx.update(letters).set({ status, updatedAt: new Date() }).where(isThisLetter).returning(),
+      );
+    }),
   ),
 ];
