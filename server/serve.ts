@@ -34,7 +34,7 @@ export async function serve(config: Config, webDir?: string): Promise<RunningSer
     if (config.databaseDir) keep(await acceptTasks(config, db, log));
     keep(startChores(config, db, log));
     const app = keep(createApp(config, database, log, webDir));
-    const { url } = keep(await listen(app.listener, config.host, config.port));
+    const { url } = keep(await listen(app.listener, config.host, config.port, app.serverOptions));
     return { url, setUpLink: setUpCode && `${url}/set-up?code=${setUpCode}`, db, close };
   } catch (error) {
     await close();

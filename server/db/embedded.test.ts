@@ -164,6 +164,12 @@ describe.runIf(ENGINE === "embedded")("the embedded database", () => {
       await tx.execute(sql`select 1 / 0`);
     });
     await expect(failing).rejects.toThrow();
+    const hidingFailure = db.transaction((tx) => tx.execute(sql`select 1 / 0`).catch(() => undefined));
+    await expect(hidingFailure).rejects.toThrow("rolled back");
+    const ended = await db.transaction(async (tx) => tx);
+    await expect(ended.execute(sql`select 1`)).rejects.toMatchObject({
+      cause: { message: "The transaction has ended" },
+    });
     expect(await divide(3)).toEqual([{ share: 2 }]);
     expect((await admin(collectionRoutes.officers.list)).items).toEqual([]);
   });

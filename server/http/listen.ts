@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import http, { type RequestListener } from "node:http";
+import http, { type RequestListener, type ServerOptions } from "node:http";
 import type { AddressInfo } from "node:net";
 import { HOUR, MINUTE } from "@shared/time/wallClock";
 import { OperatorError } from "../operatorError";
@@ -20,10 +20,15 @@ function explain({ code }: NodeJS.ErrnoException, host: string, port: number): s
   return `Bad setting HOST: cannot listen on ${host} (${code})`;
 }
 
-export async function listen(listener: RequestListener, host: string, port: number): Promise<Listening> {
+export async function listen(
+  listener: RequestListener,
+  host: string,
+  port: number,
+  options?: ServerOptions,
+): Promise<Listening> {
   // A long upload may take an hour while it keeps moving. Idle connections outlast a proxy's usual minute.
   const server = http
-    .createServer({ requestTimeout: HOUR, keepAliveTimeout: 65_000 }, listener)
+    .createServer({ requestTimeout: HOUR, keepAliveTimeout: 65_000, ...options }, listener)
     .setTimeout(10 * MINUTE)
     .listen({ port, host, backlog: 4096 });
   await once(server, "listening").catch((error: NodeJS.ErrnoException) => {
