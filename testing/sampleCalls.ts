@@ -128,6 +128,10 @@ function recipes(backend: Backend, member: Member): Record<string, Recipe> {
     "/admin/events/:id/registrations": registered,
     "/admin/letters/:id": async () => ({ ...(await letter()), body: { status: "received" } }),
     "/admin/people/:id": async () => ({ ...byId((await newMember()).user), body: { role: "member" } }),
+    "POST /admin/officers/:id/move": async () => ({
+      ...byId(await publish.officer()),
+      body: { direction: "up" },
+    }),
     "POST /admin/media": async () => ({ form: await pictureForm() }),
     "POST /admin/imports/prayer-days": () => ({
       query: { state: "NSW" },
