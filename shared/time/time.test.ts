@@ -1,3 +1,4 @@
+import { createRequire } from "node:module";
 import fc from "fast-check";
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from "vitest";
 import { zoneOffsets } from "@server/services/zones";
@@ -11,10 +12,21 @@ import { addDays, DAY, HOUR, isFriday, MINUTE, offsetAt, wallClock } from "./wal
 /** What the server would send for these days, asked from the day before the first until two after the last. */
 function timetableOf(state: State, items: PrayerDay[]): Timetable {
   const [from, to] = [addDays(items[0]!.date, -1), addDays(items.at(-1)!.date, 2)];
-  return { state, from, to, items, nextCursor: null, offsets: zoneOffsets(STATE_FACTS[state].zone, from, to) };
+  return {
+    state,
+    from,
+    to,
+    items,
+    nextCursor: null,
+    offsets: zoneOffsets(STATE_FACTS[state].zone, from, to),
+  };
 }
 
-const days = (state: State, dates: string[], times = {}) => timetableOf(state, dates.map((date) => prayerDay(state, date, times)));
+const days = (state: State, dates: string[], times = {}) =>
+  timetableOf(
+    state,
+    dates.map((date) => prayerDay(state, date, times)),
+  );
 
 function read(timetable: Timetable, at: string | number) {
   const now = new Date(at).getTime();
@@ -96,7 +108,8 @@ describe.each([
   });
 
   test("the next prayer and its countdown agree with Intl, in every state", () => {
-    const around = (instant: string) => fc.integer({ min: Date.parse(instant) - DAY, max: Date.parse(instant) + DAY / 2 });
+    const around = (instant: string) =>
+      fc.integer({ min: Date.parse(instant) - DAY, max: Date.parse(instant) + DAY / 2 });
     const instants = fc.oneof(
       fc.integer({ min: Date.parse("2026-01-01"), max: Date.parse("2032-01-01") }),
       around("2027-04-03T16:00Z"),
@@ -105,43 +118,71 @@ describe.each([
     // From 3 am, since no Australian prayer falls in the hour that clocks skip or repeat.
     const sixTimes = fc.uniqueArray(fc.integer({ min: 180, max: 1439 }), { minLength: 6, maxLength: 6 });
     fc.assert(
-      fc.property(fc.constantFrom(...STATES), instants, fc.array(sixTimes, { minLength: 4, maxLength: 4 }), (state, now, minutes) => {
-        const items = minutes.map((day, index) => {
-          const times = day.toSorted((a, b) => a - b).map((minute) => new Date(minute * MINUTE).toISOString().slice(11, 16));
-          const date = new Date(now + (index - 1) * DAY).toISOString().slice(0, 10);
-          return prayerDay(state, date, Object.fromEntries(PRAYERS.map((prayer, at) => [prayer, times[at]])));
-        });
-        const schedule = new Map(items.flatMap((day) => PRAYERS.map((prayer) => [`${day.date} ${day[prayer]}`, prayer])));
+      fc.property(
+        fc.constantFrom(...STATES),
+        instants,
+        fc.array(sixTimes, { minLength: 4, maxLength: 4 }),
+        (state, now, minutes) => {
+          const items = minutes.map((day, index) => {
+            const times = day
+              .toSorted((a, b) => a - b)
+              .map((minute) => new Date(minute * MINUTE).toISOString().slice(11, 16));
+            const date = new Date(now + (index - 1) * DAY).toISOString().slice(0, 10);
+            return prayerDay(
+              state,
+              date,
+              Object.fromEntries(PRAYERS.map((prayer, at) => [prayer, times[at]])),
+            );
+          });
+          const schedule = new Map(
+            items.flatMap((day) => PRAYERS.map((prayer) => [`${day.date} ${day[prayer]}`, prayer])),
+          );
 
-        // Watches the state's clock, minute by minute, until it shows a time in the timetable.
-        const timeZone = STATE_FACTS[state].zone;
-        const clock = new Intl.DateTimeFormat("sv", { timeZone, dateStyle: "short", timeStyle: "short" });
-        let due = (Math.floor(now / MINUTE) + 1) * MINUTE;
-        while (!schedule.has(clock.format(due))) due += MINUTE;
-        const label = new Intl.DateTimeFormat("en-AU", { timeZone, timeZoneName: "short" }).format(due).split(" ").at(-1);
-        const wait = new Date(Math.ceil((due - now) / 1000) * 1000).toISOString().slice(11, 19);
+          // Watches the state's clock, minute by minute, until it shows a time in the timetable.
+          const timeZone = STATE_FACTS[state].zone;
+          const clock = new Intl.DateTimeFormat("sv", { timeZone, dateStyle: "short", timeStyle: "short" });
+          let due = (Math.floor(now / MINUTE) + 1) * MINUTE;
+          while (!schedule.has(clock.format(due))) due += MINUTE;
+          const label = new Intl.DateTimeFormat("en-AU", { timeZone, timeZoneName: "short" })
+            .format(due)
+            .split(" ")
+            .at(-1);
+          const wait = new Date(Math.ceil((due - now) / 1000) * 1000).toISOString().slice(11, 19);
 
-        const shown = clock.format(due);
-        expect(read(timetableOf(state, items), now)).toBe(`${schedule.get(shown)} ${shown.slice(0, 10)} ${label} in ${wait}`);
-      }),
+          const shown = clock.format(due);
+          expect(read(timetableOf(state, items), now)).toBe(
+            `${schedule.get(shown)} ${shown.slice(0, 10)} ${label} in ${wait}`,
+          );
+        },
+      ),
     );
   });
 
   test("the Hijri date agrees with Intl's Umm al-Qura calendar, and follows the offset", async () => {
     // The library builds its table in the device's zone as it loads.
     vi.resetModules();
-    const { createRequire } = await import("node:module");
+
     const require = createRequire(import.meta.url);
     delete require.cache[require.resolve("@umalqura/core")];
-    vi.doMock("@umalqura/core", () => ({ default: require("@umalqura/core") }));
+    vi.doMock("@umalqura/core", () => require("@umalqura/core"));
     const { formatHijri } = await import("./hijri");
 
-    const calendar = new Intl.DateTimeFormat("en-u-ca-islamic-umalqura", { timeZone: "UTC", day: "numeric", year: "numeric" });
+    const calendar = new Intl.DateTimeFormat("en-u-ca-islamic-umalqura", {
+      timeZone: "UTC",
+      day: "numeric",
+      year: "numeric",
+    });
     for (let date = "2026-01-01"; date < "2029-01-01"; date = addDays(date, 1)) {
-      const [day, year] = ["day", "year"].map((type) => calendar.formatToParts(Date.parse(date)).find((part) => part.type === type)?.value);
+      const [day, year] = ["day", "year"].map(
+        (type) => calendar.formatToParts(Date.parse(date)).find((part) => part.type === type)?.value,
+      );
       expect(formatHijri(date), date).toMatch(new RegExp(`^${day} \\D+ ${year}$`));
     }
-    expect([-1, 0, 1].map((offset) => formatHijri("2027-02-08", offset))).toEqual(["30 Sha'ban 1448", "1 Ramadan 1448", "2 Ramadan 1448"]);
+    expect([-1, 0, 1].map((offset) => formatHijri("2027-02-08", offset))).toEqual([
+      "30 Sha'ban 1448",
+      "1 Ramadan 1448",
+      "2 Ramadan 1448",
+    ]);
     expect(formatHijri("2090-01-01")).toBeNull();
   });
 });

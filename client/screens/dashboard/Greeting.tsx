@@ -77,7 +77,7 @@ export function Greeting({ timetable, refreshing, onRefresh, children }: Props):
   const { header, headerEnd } = useColours();
   const navigation = useHomeNavigation();
   const user = useUser();
-const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <LinearGradient colors={[header, headerEnd]} style={StyleSheet.absoluteFill} />
@@ -87,7 +87,8 @@ const { fontScale } = useWindowDimensions();
         <View style={styles.row}>
           <View style={[styles.words, { flexBasis: textUnits(130 * fontScale) }]}>
             <AppText variant="title" colour="onHeader" heading={1} numberOfLines={3} style={styles.greeting}>
-              <AppText colour="onHeaderMuted">Assalamu alaikum,{"\n"}</AppText>{user?.displayName ?? "Welcome"}
+              <AppText colour="onHeaderMuted">Assalamu alaikum,{"\n"}</AppText>
+              {user?.displayName ?? "Welcome"}
             </AppText>
           </View>
           <View style={styles.actions}>

@@ -31,18 +31,23 @@ interface RowProps {
 function PopularRow({ article, rank, onPress }: RowProps): ReactElement {
   const age = useClock(MINUTE, (now) => formatAge(Date.parse(article.publishedAt), now));
   const { fontScale } = useWindowDimensions();
-const plain = <IconTile name="newspaper-outline" size={THUMB} />;
+  const plain = <IconTile name="newspaper-outline" size={THUMB} />;
   return (
-    <Touchable onPress={onPress} style={[rowStyles.row, styles.row]}><View style={[styles.words, { flexBasis: textUnits(140 * fontScale) }]}><AppText variant="title" colour="goldText" centred style={styles.rank}>
-        {rank}
-      </AppText>
-      <View style={rowStyles.text}>
-        <AppText variant="strong" numberOfLines={4} style={styles.title}>
-          {article.title}
+    <Touchable onPress={onPress} style={[rowStyles.row, styles.row]}>
+      <View style={[styles.words, { flexBasis: textUnits(140 * fontScale) }]}>
+        <AppText variant="title" colour="goldText" centred style={styles.rank}>
+          {rank}
         </AppText>
-        <AppText variant="detail" colour="textMuted">
-          {age} · {formatCount(article.views, "view")}
-        </AppText></View></View>{article.imageUrl ? (
+        <View style={rowStyles.text}>
+          <AppText variant="strong" numberOfLines={4} style={styles.title}>
+            {article.title}
+          </AppText>
+          <AppText variant="detail" colour="textMuted">
+            {age} · {formatCount(article.views, "view")}
+          </AppText>
+        </View>
+      </View>
+      {article.imageUrl ? (
         <Picture url={article.imageUrl} size="thumb" style={styles.thumb} fallback={plain} />
       ) : (
         plain
@@ -54,13 +59,19 @@ const plain = <IconTile name="newspaper-outline" size={THUMB} />;
 export function PopularUpdates({ query }: { query: UseQueryResult<Dashboard> }): ReactElement {
   const navigation = useHomeNavigation();
   const open = useOpenItem(query.dataUpdatedAt);
-  if (query.isPending) return <SectionSkeleton testID="popular-updates"><RowsSkeleton count={5} height={82} /></SectionSkeleton>;
-return (<Section
+  if (query.isPending)
+    return (
+      <SectionSkeleton testID="popular-updates">
+        <RowsSkeleton count={5} height={82} />
+      </SectionSkeleton>
+    );
+  return (
+    <Section
       title="Popular updates"
       testID="popular-updates"
       seeAll={{ spokenLabel: "See all news", onPress: () => navigation.navigate("News") }}
     >
-      <QueryView query={query} compact >
+      <QueryView query={query} compact>
         {({ popular }) =>
           popular.length === 0 ? (
             <StateMessage
@@ -89,9 +100,9 @@ return (<Section
 
 const styles = StyleSheet.create({
   // Large text takes the whole line, and sends the picture below it.
-row: { flexWrap: "wrap", justifyContent: "flex-end" },
-words: { flexDirection: "row", alignItems: "center", flexGrow: 1, flexShrink: 1, gap: 12 },
-rank: { minWidth: textUnits(16) },
+  row: { flexWrap: "wrap", justifyContent: "flex-end" },
+  words: { flexDirection: "row", alignItems: "center", flexGrow: 1, flexShrink: 1, gap: 12 },
+  rank: { minWidth: textUnits(16) },
   title: { lineHeight: textUnits(21) },
   thumb: { width: THUMB, height: THUMB, borderRadius: RADIUS.tile },
 });

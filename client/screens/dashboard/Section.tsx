@@ -40,7 +40,9 @@ const styles = StyleSheet.create({
   head: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center", alignContent: "center", columnGap: 8,
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: 8,
     minHeight: TOUCH,
     paddingHorizontal: 4,
   },

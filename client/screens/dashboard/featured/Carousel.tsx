@@ -41,18 +41,18 @@ export function Carousel({ items, chosen, choose, onOpen }: CarouselProps): Reac
     .failOffsetY([-2 * SLOP, 2 * SLOP])
     .enableTrackpadTwoFingerGesture(true)
     .onStart(() => {
-"worklet";
+      "worklet";
       dragged.set(true);
       grabbedAt.set(slid.get());
     })
     .onUpdate(({ translationX }) => {
-"worklet";
+      "worklet";
       const pulled = grabbedAt.get() - translationX;
       const within = Math.max(0, Math.min(end, pulled));
       slid.set(within + (pulled - within) * GIVE);
     })
     .onEnd(({ velocityX }) => {
-"worklet";
+      "worklet";
       const stop = restingStop(stops, slid.get(), -velocityX);
       slid.set(withSpring(stops[stop] ?? 0, SPRING));
       scheduleOnRN(choose, stop);
@@ -71,7 +71,7 @@ export function Carousel({ items, chosen, choose, onOpen }: CarouselProps): Reac
     <CarouselFrame at={at} stops={stops.length} onMove={choose}>
       <GestureHandlerRootView style={styles.root}>
         <GestureDetector gesture={pan} touchAction="pan-y">
-          <Animated.View {...browserEvents} style={[ROW, { width: length }, sliding]}>
+          <Animated.View testID="featured-track" {...browserEvents} style={[ROW, { width: length }, sliding]}>
             {items.map((item, index) => {
               const inView = index >= at && index < at + abreast;
               return (

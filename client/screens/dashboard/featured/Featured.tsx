@@ -51,9 +51,15 @@ export function Featured({ query, settled }: Props): ReactElement {
   const open = useOpenItem(query.dataUpdatedAt);
   const [chosen, choose] = useState(0);
   const Row = settled && items.length > 1 ? Carousel : StillCarousel;
-  if (query.isPending) return <SectionSkeleton testID="featured"><Skeleton height={CARD_HEIGHT} /></SectionSkeleton>;
-return (<Section title="Featured" testID="featured">
-      <QueryView query={query} compact >
+  if (query.isPending)
+    return (
+      <SectionSkeleton testID="featured">
+        <Skeleton height={CARD_HEIGHT} />
+      </SectionSkeleton>
+    );
+  return (
+    <Section title="Featured" testID="featured">
+      <QueryView query={query} compact>
         {() =>
           items.length === 0 ? (
             <StateMessage

@@ -18,8 +18,8 @@ export interface CarouselProps {
 
 export interface Track {
   cardWidth: number;
-/** The whole row, with its margins. */
-length: number;
+  /** The whole row, with its margins. */
+  length: number;
   /** How many whole cards are in view. */
   abreast: number;
   /** How far the row has slid at each resting place. The last leaves no gap after the last card. */
@@ -31,7 +31,7 @@ export function layOutTrack(count: number, viewWidth: number): Track {
   const room = count > abreast ? viewWidth - GUTTER - GAP - PEEK : viewWidth - 2 * GUTTER;
   const cardWidth = Math.floor((room - (abreast - 1) * GAP) / abreast);
   const length = count * (cardWidth + GAP) - GAP + 2 * GUTTER;
-const end = Math.max(0, length - viewWidth);
+  const end = Math.max(0, length - viewWidth);
   const stops = Array.from({ length: count - abreast + 1 }, (_, index) =>
     Math.min(end, index * (cardWidth + GAP)),
   );

@@ -21,7 +21,7 @@ interface Props {
 const ROOMY_FROM = 600;
 
 export function dialSize(windowWidth: number): number {
-return windowWidth < 350 ? 88 : windowWidth < 380 ? 116 : 136;
+  return windowWidth < 350 ? 88 : windowWidth < 380 ? 116 : 136;
 }
 
 function describe({ prayer, day }: NextPrayer, today: string): string {
@@ -33,7 +33,7 @@ export function NextPrayerFace({ next, today }: Props): ReactElement {
   const navigation = useHomeNavigation();
   const { width, fontScale } = useWindowDimensions();
   const dial = dialSize(width);
-const roomy = width >= ROOMY_FROM * fontScale;
+  const roomy = width >= ROOMY_FROM * fontScale;
   const open = (): void => navigation.navigate("Prayers");
   return (
     // A finger may land anywhere. Keyboards and screen readers get the name alone as the button, since it holds still.
@@ -44,12 +44,7 @@ const roomy = width >= ROOMY_FROM * fontScale;
       style={({ pressed }) => [styles.face, pressed && styles.pressed]}
     >
       <View style={styles.top}>
-        <View
-          style={[
-            styles.words,
-            roomy && styles.abreast, { flexBasis: textUnits(156 * fontScale) },
-          ]}
-        >
+        <View style={[styles.words, roomy && styles.abreast, { flexBasis: textUnits(156 * fontScale) }]}>
           <Touchable accessibilityHint="Opens prayer times" onPress={open}>
             <View style={styles.name}>
               <AppText variant="display">{PRAYER_NAMES[next.prayer].name}</AppText>
@@ -61,7 +56,9 @@ const roomy = width >= ROOMY_FROM * fontScale;
               {formatClock(next.day[next.prayer])} {zoneLabel(next.offsetMinutes)}
             </AppText>
           </Touchable>
-          <View style={{ width: textUnits(200 * fontScale), maxWidth: "100%" }}><Countdown until={next.at} /></View>
+          <View style={{ width: textUnits(200 * fontScale), maxWidth: "100%" }}>
+            <Countdown until={next.at} />
+          </View>
         </View>
         <View style={[styles.dial, { width: dial, height: dial }]}>
           <Sky prayer={next.prayer} size={Math.round(dial * 0.4) * 2} />
@@ -80,12 +77,19 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "center", columnGap: 12,
+    justifyContent: "center",
+    columnGap: 12,
     rowGap: 8,
   },
   words: { flexGrow: 1, flexShrink: 1, gap: 8 },
-  abreast: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", paddingRight: 24 },
-name: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
+  abreast: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingRight: 24,
+  },
+  name: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
   time: { lineHeight: textUnits(24), fontVariant: ["tabular-nums"] },
   dial: { alignItems: "center", justifyContent: "center" },
 });

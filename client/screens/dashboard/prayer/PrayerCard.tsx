@@ -74,7 +74,7 @@ export function PrayerCard({ data, error, refetch }: Query): ReactElement {
   // Until the state's offsets have come, Canberra's winter time is a close enough guess to hold the row's place.
   const friday = useClock(MINUTE, (now) => isFriday(data ? todayIn(data, now) : dateAt(now, 600)));
   const dial = dialSize(useWindowDimensions().width);
-const retry = { label: "Retry", onPress: () => void refetch() };
+  const retry = { label: "Retry", onPress: () => void refetch() };
   return (
     <Card testID="next-prayer" style={styles.card}>
       <View style={styles.head}>
@@ -97,13 +97,11 @@ const retry = { label: "Retry", onPress: () => void refetch() };
   );
 }
 
-
-
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8, borderRadius: 22 },
   head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
   eyebrow: { fontWeight: "700", letterSpacing: 1, textTransform: "uppercase" },
   // Every form of the card is this high, so nothing below it moves as one gives way to another.
-body: { minHeight: textUnits(204) },
+  body: { minHeight: textUnits(204) },
   absence: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 6 },
 });
