@@ -63,7 +63,7 @@ test("with the network off, the app starts with everything that it showed, and 3
   const { session, article } = await publishAll(backend);
   await open("/", { session });
   await expectReadyForOffline(page);
-  for (const kept of ["centres", "pledges"]) expect(await storedKeys(page, kept)).not.toEqual([]);
+  for (const kept of ["pledges", "centres"]) await expect.poll(() => storedKeys(page, kept)).not.toEqual([]);
   await page.reload();
   const thumbnail = page.getByTestId("popular-updates").locator("img");
   await thumbnail.scrollIntoViewIfNeeded();

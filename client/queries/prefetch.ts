@@ -16,9 +16,9 @@ function offlineReads(): (() => Promise<void>)[] {
       (state) => () => queryClient.prefetchQuery(dashboardQuery(state)),
     ),
     () => queryClient.prefetchQuery(organisationQuery),
-    () => queryClient.prefetchQuery(centresQuery),
-    () => queryClient.prefetchQuery(pledgesQuery),
     ...STATES.map((state) => () => queryClient.prefetchQuery(timetableQuery(state))),
+    () => queryClient.prefetchQuery(pledgesQuery),
+    () => queryClient.prefetchQuery(centresQuery),
   ];
 }
 
@@ -31,7 +31,8 @@ export function prefetchForOffline(): () => void {
     if (running) return;
     running = true;
     keepAppOffline();
-    for (const read of offlineReads()) if (!stopped && useConnectivity.getState().connected) await read();
+    // It gives up when the connection does, and starts again when that returns.
+    for (const read of offlineReads()) if (!stopped && !isOffline(useConnectivity.getState())) await read();
     running = false;
   }
 

@@ -1,9 +1,10 @@
-import { gt, lte, type SQL } from "drizzle-orm";
+import { lte, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { CommunityEvent } from "@shared/schemas/event";
 import type { Zone } from "@shared/states";
 import { addDays, HOUR, offsetText } from "@shared/time/wallClock";
-import { events } from "../db/schema";
+import { endingAfter } from "../db/eventTimes";
+import type { events } from "../db/schema";
 import { isoInZone, zoneOffsetAt } from "./zones";
 
 export type EventRow = typeof events.$inferSelect;
@@ -27,7 +28,7 @@ export function presentEvent(row: EventRow): CommunityEvent {
 }
 
 export function notEnded(): SQL {
-  return gt(events.endsAt, new Date());
+  return endingAfter(new Date());
 }
 
 export function isPublished(table: { publishedAt: PgColumn }): SQL {

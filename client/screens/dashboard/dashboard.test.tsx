@@ -4,6 +4,7 @@ import { requestForegroundPermissionsAsync } from "expo-location";
 import { AppState, type AppStateStatus, RefreshControl } from "react-native";
 import { State as GestureState } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { adminRoutes } from "@shared/routes/admin";
 import { memberRoutes } from "@shared/routes/member";
 import { prayerDays } from "@testing/factories";
 import { backendForTests, launchApp, setConnected } from "@testing/phone/app";
@@ -49,9 +50,12 @@ test("a return from the background moves the countdown on and refreshes, as does
   expect(screen.getByRole("button", { name: "Asr" })).toHaveTextContent(/4:47 pm AEDT/);
   expect(await screen.findByText("Published while away")).toBeVisible();
 
+  expect(await screen.findByText("Tue 3 Mar · 14 Ramadan 1447")).toBeVisible();
+  await backend.admin(adminRoutes.putOrganisation, { body: { hijriOffsetDays: -1 } });
   await backend.publish.news({ title: "Pulled in" });
   fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
   expect(await screen.findByText("Pulled in")).toBeVisible();
+  expect(await screen.findByText("Tue 3 Mar · 13 Ramadan 1447")).toBeVisible();
 });
 
 test("another state's times are offered to a traveller, never imposed, and a refusal is remembered", async () => {
