@@ -133,6 +133,7 @@ test.describe("on a laptop in Perth", () => {
     await press(page, "Add my changes to theirs");
     await expect(page.getByLabel("Title")).toHaveValue("Their title");
     await save(page, "Their title");
+    await expectAccessible(page);
     expect((await backend.guest(contentRoutes.article, { params })).publishedAt).toBe(
       "2020-06-02T01:00:00.000Z",
     );

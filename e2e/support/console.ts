@@ -16,7 +16,7 @@ export async function fill(page: Page, fields: Record<string, string>) {
 
 export async function save(page: Page, name: string) {
   await press(page, "Save");
-  await expect(page.getByText(`Saved: ${name}`)).toBeVisible();
+  await expect(page.getByText(`Saved: ${name}`)).toBeInViewport();
 }
 
 export async function chooseFile(page: Page, button: string, name: string, buffer: Buffer) {

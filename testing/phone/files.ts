@@ -1,28 +1,11 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
+import { device } from "./mediaModules";
 
-// Import this before the app. It stands in for a phone's chooser, file system, share sheet and uploader.
-
-const mockDisk = new Map<string, string | Uint8Array<ArrayBuffer>>();
+// Import this before the app. It stands in for a phone's chooser, share sheet and uploader.
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache", document: "file:///documents" },
-  File: class {
-    uri: string;
-    constructor(...parts: string[]) {
-      this.uri = parts.join("/");
-    }
-    get size() {
-      return new Blob([mockDisk.get(this.uri) ?? ""]).size;
-    }
-    create() {}
-    write(text: string) {
-      mockDisk.set(this.uri, text);
-    }
-  },
-}));
 
 const NodeFormData = FormData;
 
@@ -47,7 +30,7 @@ class PhoneUploader {
   async send(form: { getParts(): { fieldName: string; uri: string; name: string; type: string }[] }) {
     const body = new NodeFormData();
     for (const { fieldName, uri, name, type } of form.getParts())
-      body.append(fieldName, new File([mockDisk.get(uri) ?? ""], name, { type }));
+      body.append(fieldName, new File([device.disk.get(uri) ?? ""], name, { type }));
     const { method, url, headers } = this.target;
     this.reply = await fetch(url, { method, headers: Object.fromEntries(headers), body });
     this.responseText = await this.reply.text();
@@ -64,7 +47,7 @@ Object.assign(globalThis, {
 /** The file that the chooser gives next. */
 export function willPick(name: string, content: string | Uint8Array<ArrayBuffer>, size?: number) {
   const uri = `file:///picked/${name}`;
-  mockDisk.set(uri, content);
+  device.disk.set(uri, new Uint8Array(Buffer.from(content)));
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({
     canceled: false,
     assets: [{ name, uri, size: size ?? new Blob([content]).size, lastModified: 0 }],
@@ -74,5 +57,5 @@ export function willPick(name: string, content: string | Uint8Array<ArrayBuffer>
 /** The file last handed to the share sheet. */
 export function lastShared() {
   const uri = jest.mocked(shareAsync).mock.lastCall?.[0];
-  return uri && { name: uri.split("/").pop(), text: mockDisk.get(uri) };
+  return uri && { name: uri.split("/").pop(), text: Buffer.from(device.disk.get(uri) ?? []).toString() };
 }

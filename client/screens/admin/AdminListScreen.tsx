@@ -22,6 +22,7 @@ export function AdminListScreen({ route }: { route: { params: AdminParams["Admin
   return (
     <ResourceGate name={collection}>
       <List key={collection} collection={collection} />
+      <Outcome page={collection} />
     </ResourceGate>
   );
 }
@@ -68,7 +69,6 @@ function List({ collection }: { collection: ResourceName }): ReactElement {
         />
       )}
     >
-      <Outcome page={collection} />
       {listing !== "fixed" && (
         <SearchBar
           label={dated ? "From date" : "Search"}

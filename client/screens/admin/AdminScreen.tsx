@@ -23,7 +23,6 @@ export function AdminScreen({ navigation }: ScreenProps<"Admin">): ReactElement 
   return (
     <AdminOnly>
       <Screen title="Admin console" width="wide">
-        <Outcome page="organisation" />
         <Columns>
           <>
             <RowGroup label="Publish">
@@ -75,6 +74,7 @@ export function AdminScreen({ navigation }: ScreenProps<"Admin">): ReactElement 
           </>
         </Columns>
       </Screen>
+      <Outcome page="organisation" />
     </AdminOnly>
   );
 }

@@ -36,9 +36,9 @@ function People(): ReactElement {
           />
         )}
       >
-        <Outcome page="people" />
         <SearchBar label="Search" placeholder="Name or e-mail address" onSearch={setWords} />
       </ListScreen>
+      <Outcome page="people" />
       {open && <PersonSheet person={open} onClose={() => setOpen(null)} />}
     </>
   );

@@ -154,6 +154,10 @@ test("a new prayer day does not replace a published one unasked, and a day can b
   await fill({ Asr: "4:40" });
   await press("Save");
   await see("4:12 am");
+  await fill({ Date: "4/4/27" });
+  expect(screen.queryByTestId("conflict")).toBeNull();
+  await fill({ Date: "3/4/27" });
+  await see(/^This is already published/);
   await press("Add my changes to theirs");
   await press("Save");
   await see("Saved: VIC, Sat 3 Apr 2027");

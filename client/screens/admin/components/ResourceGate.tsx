@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Screen } from "@/components/Screen";
 import { StateMessage } from "@/components/StateMessage";
 import type { ResourceName } from "@/navigation/adminTypes";
@@ -6,13 +6,7 @@ import { AdminOnly } from "../AdminOnly";
 import { RESOURCES } from "../resources";
 
 /** The name comes from a link, so it may be anything. */
-export function ResourceGate({
-  name,
-  children,
-}: {
-  name: ResourceName;
-  children: ReactElement;
-}): ReactElement {
+export function ResourceGate({ name, children }: { name: ResourceName; children: ReactNode }): ReactElement {
   return (
     <AdminOnly>
       {Object.keys(RESOURCES).includes(name) ? (

@@ -9,13 +9,27 @@ import { GAP } from "@/theme";
 import { describe } from "./draft";
 import type { Conflict } from "./useEditor";
 
-export function ConflictCard({ conflict, onKept }: { conflict: Conflict; onKept(): void }): ReactElement {
-  const { deleted, changes, keepMine, takeTheirs } = conflict;
+const CAUSES: Record<Conflict["cause"], string> = {
+  saved: "Another admin saved this first.",
+  deleted: "Another admin deleted this.",
+  exists: "This is already published.",
+};
+
+interface Props {
+  conflict: Conflict;
+  onChosen(keptMine: boolean): void;
+}
+
+export function ConflictCard({ conflict, onChosen }: Props): ReactElement {
+  const { cause, changes, keepMine, takeTheirs } = conflict;
+  const deleted = cause === "deleted";
+  function choose(mine: boolean): void {
+    (mine ? keepMine : takeTheirs)();
+    onChosen(mine);
+  }
   return (
     <Card highlighted testID="conflict">
-      <InlineMessage
-        text={`Another admin ${deleted ? "deleted" : "saved"} this first. Your changes have not been saved.`}
-      />
+      <InlineMessage text={`${CAUSES[cause]} Your changes have not been saved. Choose below how to go on.`} />
       {changes.map(({ field, content, clashes }) => (
         <View key={field.name}>
           <AppText variant="label">{field.label} is now</AppText>
@@ -26,12 +40,9 @@ export function ConflictCard({ conflict, onKept }: { conflict: Conflict; onKept(
       <View style={styles.buttons}>
         <Button
           label={deleted ? "Keep mine as a new one" : "Add my changes to theirs"}
-          onPress={() => {
-            keepMine();
-            onKept();
-          }}
+          onPress={() => choose(true)}
         />
-        {!deleted && <Button label="Discard my changes" variant="secondary" onPress={takeTheirs} />}
+        {!deleted && <Button label="Discard my changes" variant="secondary" onPress={() => choose(false)} />}
       </View>
     </Card>
   );

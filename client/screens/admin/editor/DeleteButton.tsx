@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { readLatest, type Stored } from "@/queries/adminContent";
+import { isPublished, readLatest, type Stored } from "@/queries/adminContent";
 import type { Resource } from "../resources/resource";
 
 interface Props {
@@ -16,7 +16,7 @@ export function DeleteButton({ resource, item, onDeleted }: Props): ReactElement
   // Read again first: members may have registered since the editor opened.
   const latest = useMutation({
     mutationFn: () => readLatest(store, item.id),
-    onSuccess: (found) => found === null && onDeleted(),
+    onSuccess: (found) => isPublished(found) || onDeleted(),
   });
   const removal = useMutation({ mutationFn: async () => store.remove?.(item), onSuccess: onDeleted });
   const shown = latest.isError ? item : latest.data;
@@ -30,7 +30,7 @@ export function DeleteButton({ resource, item, onDeleted }: Props): ReactElement
         busy={latest.isPending}
         onPress={() => latest.mutate()}
       />
-      {shown && !removal.isSuccess && (
+      {shown && isPublished(shown) && !removal.isSuccess && (
         <ConfirmSheet
           title={`Delete "${resource.name(shown)}"?`}
           message={`${resource.deletion?.(shown)} This cannot be undone.`}

@@ -90,7 +90,7 @@ export function Editor({ collection, item, state }: Props): ReactElement {
         }
       />
       {conflict ? (
-        <ConflictCard conflict={conflict} onKept={() => setCombined(true)} />
+        <ConflictCard conflict={conflict} onChosen={setCombined} />
       ) : (
         <>
           <InlineMessage

@@ -17,7 +17,8 @@ export interface TheirChange {
 
 /** Another admin saved or deleted the item while it was open here. */
 export interface Conflict {
-  deleted: boolean;
+  /** "exists" is for a new item whose place is already taken. */
+  cause: "saved" | "deleted" | "exists";
   changes: TheirChange[];
   keepMine(): void;
   takeTheirs(): void;
@@ -58,7 +59,8 @@ export function useEditor(
     throw new ApiError(error.status, error.message, Object.fromEntries(blamed));
   }
 
-  const form = useApiForm(draftSchema(fields, valuesOf(base), toBody, schema), opened, (body) =>
+  const reader = draftSchema(fields, valuesOf(base), toBody, schema);
+  const form = useApiForm(reader, opened, (body) =>
     store.save(body, base).then(onSaved, (error: unknown) => refused(error, body)),
   );
   const mine = useWatch({ control: form.control });
@@ -74,7 +76,7 @@ export function useEditor(
       form.reset(draft);
     };
     return {
-      deleted,
+      cause: deleted ? "deleted" : base ? "saved" : "exists",
       changes: changedFields(fields, opened, theirs)
         .filter((field) => !deleted && !field.onlyNew)
         .map((field) => ({ field, content: theirs[field.name], clashes: clashing.includes(field) })),
@@ -83,10 +85,12 @@ export function useEditor(
     };
   }
 
+  // Choosing another day is a way out too.
+  const elsewhere = stored && !base && store.idOf?.(reader.safeParse(mine).data ?? {}) !== stored.latest?.id;
   return {
     form,
     base,
     changed: changedFields(fields, opened, mine).length > 0,
-    conflict: stored && conflictWith(stored.latest),
+    conflict: stored && !elsewhere ? conflictWith(stored.latest) : null,
   };
 }
