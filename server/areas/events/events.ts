@@ -1,9 +1,10 @@
-import { and, eq, gt, lt, type SQL, sql } from "drizzle-orm";
+import { and, eq, lt, type SQL, sql } from "drizzle-orm";
 import { collectionRoutes } from "@shared/routes/collections";
 import { contentRoutes } from "@shared/routes/content";
 import { hasOffset } from "@shared/schemas/common";
 import { STATE_FACTS, type Zone } from "@shared/states";
 import { DAY } from "@shared/time/wallClock";
+import { endingAfter } from "../../db/eventTimes";
 import type { Ordering } from "../../db/paging";
 import { events } from "../../db/schema";
 import { collection } from "../../http/collection";
@@ -51,7 +52,7 @@ function touchingDates(from?: string, to?: string): SQL | undefined {
     from === undefined
       ? undefined
       : and(
-          gt(events.endsAt, new Date(Date.parse(from) - DAY)),
+          endingAfter(new Date(Date.parse(from) - DAY)),
           sql`${events.endsAt} at time zone ${events.timezone} > ${from}::date`,
         ),
     to === undefined
