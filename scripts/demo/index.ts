@@ -14,7 +14,13 @@ const ADMIN = { email: "admin@example.org", password: newPassword() };
 /** The demo starts afresh each time, so that its dates follow today's. */
 function emptyFolder(): void {
   // Taking the lock fails if a demo is running, whose files must be left alone.
-  lockFolder(DATA_DIR)();
+  try {
+    lockFolder(DATA_DIR)();
+  } catch (error) {
+    throw error instanceof OperatorError
+      ? new OperatorError("The demo is already running. Stop it first.")
+      : error;
+  }
   fs.rmSync(DATA_DIR, { recursive: true });
 }
 

@@ -52,6 +52,7 @@ export function PlayerCard({ episode }: { episode: Podcast }): ReactElement {
           label={`−${SKIP_SEC}`}
           spokenLabel={`Skip back ${SKIP_SEC} seconds`}
           variant="secondary"
+          small
           onPress={() => skip(-SKIP_SEC)}
         />
         <IconButton
@@ -66,6 +67,7 @@ export function PlayerCard({ episode }: { episode: Podcast }): ReactElement {
           label={`+${SKIP_SEC}`}
           spokenLabel={`Skip forward ${SKIP_SEC} seconds`}
           variant="secondary"
+          small
           onPress={() => skip(SKIP_SEC)}
         />
       </View>

@@ -11,19 +11,21 @@ export interface MediaType {
 
 /** By file-type's names. Audio is limited to what iPhones, Android and browsers all play. */
 const ACCEPTED: Record<MediaKind, string[]> = {
-  picture: ["jpg", "png", "apng", "webp", "gif", "avif", "tif"],
-  // Many recorders mark an M4A as plain MP4. One that holds video is refused once its tracks are read.
-  audio: ["mp3", "m4a", "m4b", "mp4", "aac", "wav", "flac"],
+  picture: ["jpg", "png", "apng", "webp", "gif", "avif"],
+  // Many recorders mark an M4A as MP4 or 3GP. One that holds video is refused once its tracks are read.
+  audio: ["mp3", "m4a", "m4b", "mp4", "3gp", "aac", "wav", "flac"],
   pdf: ["pdf"],
 };
 
-const SAVED_AS: Record<string, string> = { m4b: "m4a", mp4: "m4a" };
+const SAVED_AS: Record<string, string> = { m4b: "m4a", mp4: "m4a", "3gp": "m4a" };
+
+export const UNPLAYABLE_AUDIO = "Some devices can't play this kind of audio. Save it as MP3 or M4A (AAC).";
 
 function whyRefused(mime = ""): string {
   if (mime.startsWith("image/hei"))
     return "HEIC pictures can't be read. Export it as a JPEG, and upload that.";
-  if (mime.startsWith("audio/")) return "Some phones can't play this kind of audio. Save it as MP3 or M4A.";
-  return "This is not a picture (JPEG, PNG, WebP, GIF, AVIF, TIFF), audio (MP3, M4A, AAC, WAV, FLAC) or a PDF.";
+  if (mime.startsWith("audio/")) return UNPLAYABLE_AUDIO;
+  return "This is not a picture (JPEG, PNG, WebP, GIF, AVIF), audio (MP3, M4A, AAC, WAV, FLAC) or a PDF.";
 }
 
 /** The type of a file's first bytes, or of the whole file at a path. Throws if it is not one that we keep. */

@@ -1,6 +1,7 @@
 import fs from "node:fs/promises";
 import { type MediaKind, PICTURE_WIDTHS, picturePath, type PictureSize } from "@shared/media";
 import { invalid } from "../../http/errors";
+import { UNPLAYABLE_AUDIO } from "./fileTypes";
 
 /** An upload that has arrived whole. Files made from it go beside it. */
 export interface Arrived {
@@ -60,6 +61,8 @@ async function prepareAudio({ file, name, extension }: Arrived): Promise<Prepare
   if (format.hasVideo)
     throw invalid("file", "This is a video. Save its sound as MP3 or M4A, and upload that.");
   if (!format.duration) damaged("audio");
+  // The same container may hold Apple Lossless or AMR, which most browsers cannot play.
+  if (extension === "m4a" && !format.codec?.includes("AAC")) throw invalid("file", UNPLAYABLE_AUDIO);
   const url = `/media/audio/${name}.${extension}`;
   return { url, durationSec: Math.max(1, Math.round(format.duration)), files: { [url]: typed } };
 }

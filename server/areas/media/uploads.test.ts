@@ -15,7 +15,8 @@ import { upload } from "../../../scripts/demo/upload";
 
 const server = serverForTests();
 
-// Made with: ffmpeg -f lavfi -i sine=d=3:r=8000 -b:a 8k tone.mp3 (clip.mp4 adds -f lavfi -i color=s=16x16:d=3:r=1)
+// Made with: ffmpeg -f lavfi -i sine=d=3:r=8000 -b:a 8k tone.mp3
+// tone.3gp adds -c:a aac, lossless.m4a -c:a alac -t 0.1, and clip.mp4 -f lavfi -i color=s=16x16:d=3:r=1
 const fixture = (name: string) => fs.readFileSync(path.join(import.meta.dirname, "fixtures", name));
 const PDF = Buffer.from(`%PDF-1.7\n${"% padding\n".repeat(1000)}%%EOF\n`);
 const JPEG = await sharp({
@@ -96,6 +97,7 @@ test("a small picture is not enlarged", async () => {
 test.each([
   ["MP3", fixture("tone.mp3"), /^audio\/mpeg/, 3],
   ["M4A", fixture("tone.m4a"), /^audio\/mp4/, 3],
+  ["A voice recorder's 3GP", fixture("tone.3gp"), /^audio\/mp4/, 3],
   ["WAV", surfRecording(7), /^audio\/wav/, 7],
   ["PDF", PDF, /^application\/pdf/, null],
 ])(
@@ -151,6 +153,7 @@ describe("a refused upload names its cause and leaves nothing", () => {
     ["a PDF cut short", PDF.subarray(0, -20), /PDF is damaged/],
     ["an M4A cut short", fixture("tone.m4a").subarray(0, 1000), /audio is damaged/],
     ["Opus audio", fixture("tone.opus"), /MP3 or M4A/],
+    ["Apple Lossless audio", fixture("lossless.m4a"), /can't play/],
     ["a video", fixture("clip.mp4"), /This is a video/],
   ])("%s", (_, bytes, message) => expectRefusal(() => upload(server.admin, bytes), 422, message));
 

@@ -1,13 +1,15 @@
 import type { PDFDocumentProxy } from "pdfjs-dist";
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { columnStyle } from "@/components/column";
 import { Spinner } from "@/components/Loading";
+import { GUTTER, WIDTHS } from "@/theme";
 import { drawPage, openPdf } from "./pdfJs";
 import type { PdfPagesProps } from "./types";
 
 export function PdfPages({ uri, page, onLoad, onFail }: PdfPagesProps): ReactElement {
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
+  const width = Math.min(useWindowDimensions().width, WIDTHS.column) - 2 * GUTTER;
   const scroller = useRef<ScrollView>(null);
   const holder = useRef<HTMLDivElement>(null);
   const failed = useEffectEvent(onFail);
@@ -36,17 +38,18 @@ export function PdfPages({ uri, page, onLoad, onFail }: PdfPagesProps): ReactEle
     const showing = new AbortController();
     const { signal } = showing;
     // The page before stays until this one is drawn, so that turning does not flash.
-    drawPage(pdf, Math.min(page, pdf.numPages), signal).then(
+    drawPage(pdf, Math.min(page, pdf.numPages), width, signal).then(
       (canvas) => {
         if (signal.aborted) return;
         Object.assign(canvas.style, { display: "block", width: "100%" });
         holder.current?.replaceChildren(canvas);
-        scroller.current?.scrollTo({ y: 0, animated: false });
       },
       () => signal.aborted || failed(),
     );
     return () => showing.abort();
-  }, [pdf, page]);
+  }, [pdf, page, width]);
+
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [page]);
 
   return (
     <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={columnStyle()}>

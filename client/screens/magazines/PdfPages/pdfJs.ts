@@ -39,19 +39,23 @@ export async function openPdf(uri: string): Promise<PdfJs.PDFDocumentProxy> {
   }).promise;
 }
 
-/** Sharp enough to pinch into, and within the canvas size that iPhones allow. */
-const LONGEST_SIDE_PX = 2400;
+/** Twice the screen's sharpness leaves room to pinch in. More than that, and browsers shrink it raggedly. */
+const SHARPNESS = 2;
+/** Within the canvas size that iPhones allow. */
+const LONGEST_SIDE_PX = 3200;
 
 /** A page as a canvas that holds the page's words for screen readers. */
 export async function drawPage(
   pdf: PdfJs.PDFDocumentProxy,
   number: number,
+  shownWidth: number,
   signal: AbortSignal,
 ): Promise<HTMLCanvasElement> {
   const page = await pdf.getPage(number);
   signal.throwIfAborted();
   const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: LONGEST_SIDE_PX / Math.max(width, height) });
+  const wanted = (shownWidth * devicePixelRatio * SHARPNESS) / width;
+  const viewport = page.getViewport({ scale: Math.min(wanted, LONGEST_SIDE_PX / Math.max(width, height)) });
   const canvas = Object.assign(document.createElement("canvas"), {
     width: viewport.width,
     height: viewport.height,
