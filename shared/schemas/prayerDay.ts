@@ -25,16 +25,19 @@ export const prayerDay = z.object({
 });
 export type PrayerDay = z.output<typeof prayerDay>;
 
-export function inOrder(day: Record<Prayer, string>, context: z.RefinementCtx): void {
-  PRAYERS.forEach((prayer, index) => {
+/** Each time that is not later than the one before it. */
+export function orderProblems(times: Record<Prayer, string>): { prayer: Prayer; message: string }[] {
+  const named = (prayer: Prayer): string => `${PRAYER_NAMES[prayer].name} (${times[prayer]})`;
+  return PRAYERS.flatMap((prayer, index) => {
     const earlier = PRAYERS[index - 1];
-    if (earlier === undefined || day[prayer] > day[earlier]) return;
-    context.addIssue({
-      code: "custom",
-      path: [prayer],
-      message: `${PRAYER_NAMES[prayer].name} (${day[prayer]}) must be later than ${PRAYER_NAMES[earlier].name} (${day[earlier]})`,
-    });
+    if (earlier === undefined || times[prayer] > times[earlier]) return [];
+    return { prayer, message: `${named(prayer)} must be later than ${named(earlier)}` };
   });
+}
+
+export function inOrder(day: Record<Prayer, string>, context: z.RefinementCtx): void {
+  for (const { prayer, message } of orderProblems(day))
+    context.addIssue({ code: "custom", path: [prayer], message });
 }
 
 export const prayerDayInput = prayerDay.superRefine(inOrder);

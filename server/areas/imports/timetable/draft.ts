@@ -1,13 +1,12 @@
 import { type Calculation, type Draft, METHOD_NAMES } from "@shared/schemas/calculation";
 import type { TimetablePreview } from "@shared/schemas/importPreview";
-import { PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
+import { orderProblems, PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
 import { type State, STATE_FACTS, STATES } from "@shared/states";
 import { formatFullDay } from "@shared/time/format";
 import type { Db } from "../../../db/database";
 import { invalid } from "../../../http/errors";
 import { calculatedTimetable } from "../../../services/calculatedTimetable";
 import { changesOf } from "./published";
-import { orderProblem } from "./times";
 
 /** The form may be changed after its preview is made, so the preview says what it was made from. */
 function describe(states: State[], { method, asr = "standard", adjustments }: Calculation): string {
@@ -28,11 +27,11 @@ export async function draftTimetable(
     calculatedTimetable(state, `${year}-01-01`, `${year}-12-31`, calculation),
   );
   for (const day of items) {
-    const problem = orderProblem(day);
+    const [problem] = orderProblems(day);
     if (problem)
       throw invalid(
         "adjustments",
-        `These adjustments put the times out of order in ${day.state} on ${formatFullDay(day.date)}. ${problem}`,
+        `These adjustments put the times out of order in ${day.state} on ${formatFullDay(day.date)}. ${problem.message}.`,
       );
   }
   return {

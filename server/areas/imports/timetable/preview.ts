@@ -1,7 +1,7 @@
 import { LIMITS } from "@shared/limits";
 import { formatCount, formatNumber } from "@shared/numbers";
 import type { Findings, TimetableChoices, TimetablePreview } from "@shared/schemas/importPreview";
-import { PRAYER_NAMES, type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
+import { orderProblems, PRAYER_NAMES, type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
 import type { State } from "@shared/states";
 import { formatFullDay } from "@shared/time/format";
 import { addDays, DAY } from "@shared/time/wallClock";
@@ -15,7 +15,7 @@ import { readDays } from "./days";
 import { type Field, isCongregation, timetableKind } from "./headings";
 import { changesOf } from "./published";
 import { checkAgainstSun } from "./sun";
-import { looksLikeTime, orderProblem } from "./times";
+import { looksLikeTime } from "./times";
 
 /** A row with a date or with some times. A lone first of the month is a title that Excel turned into a date. */
 function isEntry(values: Partial<Record<Field, string>>): boolean {
@@ -109,8 +109,8 @@ export async function previewTimetable(
     findings.warnings.push(...checked.warnings, ...gapWarnings(state, ofState));
     for (const { place, item } of checked.days) {
       // Converting can push a late Isha past midnight.
-      const message = orderProblem(item);
-      if (message) findings.problems.push({ ...place, message });
+      const [problem] = orderProblems(item);
+      if (problem) findings.problems.push({ ...place, message: `${problem.message}.` });
       else items.push(item);
     }
   }

@@ -1,4 +1,4 @@
-import { type Prayer, PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
+import { orderProblems, type Prayer, PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
 import { clockText, PRAYER_PART_OF_DAY, readClockTime } from "@shared/typed/clockTime";
 import { cellProblem } from "../sheets/sheet";
 
@@ -10,17 +10,6 @@ export function looksLikeTime(cell: string): boolean {
 
 export function eachPrayer(timeOf: (prayer: Prayer) => string): Times {
   return Object.fromEntries(PRAYERS.map((prayer) => [prayer, timeOf(prayer)])) as Times;
-}
-
-/** The first time that is not later than the one before it, as a message. */
-export function orderProblem(times: Times): string | null {
-  const named = (prayer: Prayer): string => `${PRAYER_NAMES[prayer].name} (${times[prayer]})`;
-  for (const [index, prayer] of PRAYERS.entries()) {
-    const earlier = PRAYERS[index - 1];
-    if (earlier && times[prayer] <= times[earlier])
-      return `${named(prayer)} must be later than ${named(earlier)}.`;
-  }
-  return null;
 }
 
 /** Undoes what a spreadsheet does to a time that it holds as a number. */
@@ -46,7 +35,7 @@ export function readTimes(cells: Partial<Times>): Times | string {
       cells[unread] ?? "",
       "a time, such as 5:07, 5:07 pm or 17:07",
     );
-  if (!orderProblem(written)) return written;
+  if (orderProblems(written).length === 0) return written;
 
   // Beside 24-hour times, 04:30 in the afternoon is a slip to report, not a 12-hour time.
   const has24Hour = PRAYERS.some((prayer) => /^(1[3-9]|2\d)\D/.test(typed[prayer]));
@@ -55,5 +44,6 @@ export function readTimes(cells: Partial<Times>): Times | string {
       ? written[prayer]
       : (readClockTime(typed[prayer], PRAYER_PART_OF_DAY[prayer]) ?? ""),
   );
-  return orderProblem(times) ?? times;
+  const [problem] = orderProblems(times);
+  return problem ? `${problem.message}.` : times;
 }
