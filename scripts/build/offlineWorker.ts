@@ -21,7 +21,8 @@ declare const self: {
 
 const RETIRED = "retired-code";
 const MOST_RETIRED = 200;
-const MOST_PICTURES = 150;
+/** Folders whose files never change under the same name, and how many of each to keep. */
+const KEPT_ONCE_USED = { "/media/pictures/": 150, "/pdfjs/": 60 };
 
 /** A tab that is open stays on its release, and may yet ask for files that this one is about to delete. */
 async function retireOutgoingFiles(): Promise<void> {
@@ -50,13 +51,15 @@ registerRoute(
   }),
 );
 
-registerRoute(
-  ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith("/media/pictures/"),
-  new CacheFirst({
-    cacheName: "pictures",
-    plugins: [new ExpirationPlugin({ maxEntries: MOST_PICTURES, purgeOnQuotaError: true })],
-  }),
-);
+for (const [folder, maxEntries] of Object.entries(KEPT_ONCE_USED)) {
+  registerRoute(
+    ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith(folder),
+    new CacheFirst({
+      cacheName: folder,
+      plugins: [new ExpirationPlugin({ maxEntries, purgeOnQuotaError: true })],
+    }),
+  );
+}
 
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && !/^\/(api|media)\//.test(url.pathname) && url.pathname.includes("."),

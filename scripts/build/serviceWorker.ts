@@ -1,12 +1,13 @@
 import { build } from "esbuild";
 import { getManifest } from "workbox-build";
 
-/** Writes sw.js, which lists every file now in the folder. */
+/** Writes sw.js, which lists the files now in the folder. */
 export async function buildServiceWorker(folder: string): Promise<void> {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: folder,
     globPatterns: ["**/*"],
-    globIgnores: ["**/*.{br,gz,map}", "sw.js"],
+    // Few PDFs need the fonts and decoders beside pdf.js, and hls.js is of no use offline.
+    globIgnores: ["**/*.{br,gz,map}", "sw.js", "pdfjs/*/!(*.mjs)", "pdfjs/*/*/*", "**/hls-*.js"],
     dontCacheBustURLsMatching: /[-.][0-9a-f]{16,}\./,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   });
