@@ -234,7 +234,7 @@ describe("the map", () => {
       await showMap();
       fireEvent.press(screen.getByLabelText("Group of 2 centres"));
       expect(screen.getByRole("heading", { name: "Centres at this spot" })).toBeVisible();
-      await press(new RegExp(`^${name}$`));
+      fireEvent.press(within(screen.getByLabelText("Centres at this spot")).getByRole("button", { name }));
       await expectDetail(name);
     },
   );
