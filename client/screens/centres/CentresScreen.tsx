@@ -29,6 +29,7 @@ import { Summary } from "./components/Summary";
 import { type Filter, FILTERS } from "./listing";
 import { useListing } from "./useListing";
 import { useNearest } from "./useNearest";
+import { PAUSE_IN_TYPING } from "./usePaused";
 
 interface Selection {
   id?: string;
@@ -59,9 +60,15 @@ export function CentresScreen({ route, navigation }: ScreenProps<"Centres">): Re
 
   function search(next: string): void {
     setText(next);
-    setTyping(next !== "");
+    // Deleting the last letter is still typing, and the map waits to see whether more follows.
+    setTyping(next !== "" || (typing && text.length === 1));
     setSelection({});
   }
+  useEffect(() => {
+    if (!typing || text !== "") return;
+    const timer = setTimeout(() => setTyping(false), PAUSE_IN_TYPING);
+    return () => clearTimeout(timer);
+  }, [typing, text]);
 
   function measureFrom(place: Place): void {
     Keyboard.dismiss();
@@ -126,7 +133,7 @@ export function CentresScreen({ route, navigation }: ScreenProps<"Centres">): Re
         map={(style) =>
           !mapHidden && (
             <FinderMap
-              {...{ listing, origin, subject, style }}
+              {...{ listing, origin, subject, typing, style }}
               chosenId={selection.id}
               spotlight={selection.spotlight}
               onChoose={(id) => setSelection({ id, scroll: { to: "chosen" } })}
@@ -139,7 +146,7 @@ export function CentresScreen({ route, navigation }: ScreenProps<"Centres">): Re
         list={(map) => (
           <CentreList
             centres={listing.centres}
-            {...{ origin, subject }}
+            {...{ origin, subject, typing }}
             chosenId={selection.id}
             scroll={selection.scroll}
             onOpen={open}

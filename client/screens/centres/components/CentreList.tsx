@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
-import { FlatList, Platform, StyleSheet, type View } from "react-native";
+import { FlatList, Platform, StyleSheet, useWindowDimensions, type View } from "react-native";
 import type { Point } from "@shared/geo/point";
 import { formatCount } from "@shared/numbers";
 import type { Centre } from "@shared/schemas/centre";
 import { Button } from "@/components/Button";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { GUTTER } from "@/theme";
+import { usePaused } from "../usePaused";
 import { CentreRow } from "./CentreRow";
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
   origin: Point | null;
   /** What the member asked to see. A new one starts again from the top. */
   subject: string;
+  typing: boolean;
   chosenId?: string;
   /** Each new object scrolls to the chosen row, or to the top. */
   scroll?: { to: "chosen" | "top" };
@@ -25,6 +27,9 @@ interface Props {
 
 /** Rows differ in height, so a list must draw its way to one. Past this many, it starts again from that row. */
 const FURTHEST_SCROLL = 40;
+/** In pixels, at the least. */
+const AROUND_LIST = 280;
+const SHORTEST_ROW = 72;
 const RETRY = 80;
 const MOST_TRIES = 40;
 
@@ -32,6 +37,7 @@ export function CentreList({
   centres,
   origin,
   subject,
+  typing,
   chosenId,
   scroll,
   header,
@@ -48,6 +54,10 @@ export function CentreList({
   const [skip, setSkip] = useState({ subject, rows: 0 });
   if (skip.subject !== subject) setSkip({ subject, rows: 0 });
   const first = skip.rows < centres.length ? skip.rows : 0;
+
+  // While the member types, only the rows that can be seen are drawn. The rest follow at the first pause.
+  const screenful = Math.max(6, Math.ceil((useWindowDimensions().height - AROUND_LIST) / SHORTEST_ROW));
+  const settled = usePaused(subject, typing) === subject;
 
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(toTop, [subject, first]);
@@ -88,7 +98,7 @@ export function CentreList({
   return (
     <FlatList
       ref={list}
-      data={first > 0 ? centres.slice(first) : centres}
+      data={centres.slice(first, settled ? undefined : first + screenful)}
       // By place in the list, so that a keystroke rewrites the rows rather than making new ones.
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item, index }) => (
@@ -100,9 +110,8 @@ export function CentreList({
           {...{ origin, onOpen, onShowPin }}
         />
       )}
-      initialNumToRender={8}
+      initialNumToRender={screenful}
       maxToRenderPerBatch={4}
-      windowSize={5}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         missed.current = true;
         list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });

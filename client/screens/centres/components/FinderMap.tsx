@@ -1,32 +1,34 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { LazyMap } from "@/components/map";
 import type { MapProps } from "@/components/map/types";
 import { measureFromMe } from "../basis";
 import { type Listing, pointsToFrame } from "../listing";
+import { usePaused } from "../usePaused";
 
 interface Props extends Pick<
   MapProps,
   "origin" | "subject" | "chosenId" | "spotlight" | "onChoose" | "onOpen"
 > {
   listing: Listing;
+  typing: boolean;
   style: StyleProp<ViewStyle>;
   /** Over the map's lower left corner, and there before the map has loaded. */
   children: ReactNode;
 }
 
-const PAUSE_IN_TYPING = 250;
-
-export function FinderMap({ listing, origin = null, subject, style, children, ...map }: Props): ReactElement {
+export function FinderMap({
+  listing,
+  typing,
+  origin = null,
+  subject,
+  style,
+  children,
+  ...map
+}: Props): ReactElement {
   // During a search the map catches up at each pause, so that a keystroke never waits for it.
-  const [shown, setShown] = useState({ listing, subject });
-  const behind = shown.listing !== listing || shown.subject !== subject;
-  if (behind && !listing.searching) setShown({ listing, subject });
-  useEffect(() => {
-    if (!behind) return;
-    const timer = setTimeout(() => setShown({ listing, subject }), PAUSE_IN_TYPING);
-    return () => clearTimeout(timer);
-  }, [behind, listing, subject]);
+  const asked = useMemo(() => ({ listing, subject }), [listing, subject]);
+  const shown = usePaused(asked, typing);
 
   const pins = useMemo(
     () =>
