@@ -254,6 +254,7 @@ test("everything works when the signal goes in an open tab", async ({ page, cont
   await open("/centres");
   await expect(mapName(page, "Melbourne")).toBeAttached();
   await page.waitForLoadState("networkidle");
+  await expect(page.getByText(/^Offline/)).toHaveCount(0);
   await context.setOffline(true);
   await expectWorksOffline(page);
 });

@@ -39,7 +39,7 @@ function PinSheet({ label, value, onChange, onClose }: Props & { onClose(): void
       </View>
       <AppText role="status" variant="detail" colour="textMuted">
         {point
-          ? `Pin at ${written(point)}. Directions lead to this very spot.`
+          ? `Pin at ${written(point)}. Directions lead to this very spot, so zoom in to check it.`
           : "Zoom in, then press the map to place the pin."}
       </AppText>
       <Button

@@ -8,7 +8,7 @@ function hasTag(place: Place, tag: string): boolean {
 }
 
 /** By name or postcode, with any state: whole names first, then beginnings, then parts, and failing those, slips. */
-export function searchPlaces(places: readonly Place[], text: string): Place[] {
+export function searchPlaces(places: readonly Place[], text: string, forgiving = true): Place[] {
   const { whole, words, tags } = readSearch(text);
   if (whole.length < 2) return [];
   if (/^\d{2,3}$/.test(whole))
@@ -29,7 +29,7 @@ export function searchPlaces(places: readonly Place[], text: string): Place[] {
     ...holding.filter((place) => place.key.startsWith(key)).sort((a, b) => obscurity(a) - obscurity(b)),
     ...(key.length >= 4 ? holding : []),
   ]);
-  if (found.size > 0) return [...found].slice(0, MOST);
+  if (found.size > 0 || !forgiving) return [...found].slice(0, MOST);
 
   const slipped = new RegExp(`^${withOneSlip(key)}`);
   return pool.filter((place) => slipped.test(place.key)).slice(0, MOST);

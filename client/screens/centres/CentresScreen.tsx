@@ -51,7 +51,8 @@ export function CentresScreen({ route, navigation }: ScreenProps<"Centres">): Re
   const [selection, setSelection] = useState<Selection>({});
   const [suburbFor, setSuburbFor] = useState<"list" | "nearest" | null>(null);
   const listing = useListing(query.data, basis, text, filter);
-  const places = searchPlaces(usePlaces().places ?? [], text);
+  // What finds a centre is no slip: "mosque" is not a try at Mosquito Creek.
+  const places = searchPlaces(usePlaces().places ?? [], text, listing.centres.length === 0);
   const nearest = useNearest(() => setSuburbFor("nearest"));
   const wide = useIsWide();
   // On a phone the keyboard and the map together would leave no room for what is found.
