@@ -4,10 +4,10 @@ import type { Page } from "@playwright/test";
 import type { Backend } from "@testing/backend";
 import { surfRecording } from "../scripts/demo/audio";
 import { upload } from "../scripts/demo/upload";
+import { button, dropCachedReplies } from "./support/media";
 import { expect, expectAccessible, test } from "./support/test";
 
 const RECORDING = surfRecording(120);
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const position = async (page: Page) => Number(await page.getByRole("slider", { name: "Seek" }).inputValue());
 
 async function publish(backend: Backend, title: string) {
@@ -50,9 +50,7 @@ test.describe("with the app stored", () => {
     await expectPlaying(page);
 
     // A restart, with nothing left of the cached lists.
-    await page.evaluate(() => {
-      for (const key of Object.keys(localStorage)) if (key.startsWith("cache:")) localStorage.removeItem(key);
-    });
+    await dropCachedReplies(page);
     await page.goto("/podcasts");
     await page.getByText("For the road").click();
     await button(page, "Play").click();

@@ -5,9 +5,8 @@ import { magazinePdf } from "../scripts/demo/magazine";
 import { PLEDGES } from "../scripts/demo/organisation";
 import { illustration } from "../scripts/demo/pictures";
 import { upload } from "../scripts/demo/upload";
+import { button, dropCachedReplies } from "./support/media";
 import { expect, expectAccessible, test } from "./support/test";
-
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 async function publishIssue(backend: Backend) {
   const jpeg = await illustration("coast");
@@ -53,10 +52,8 @@ test.describe("with the app stored", () => {
     await expectPage(page, 7);
 
     // An offline restart, with nothing left of the cached lists.
-    await page.evaluate(async () => {
-      await navigator.serviceWorker.ready;
-      for (const key of Object.keys(localStorage)) if (key.startsWith("cache:")) localStorage.removeItem(key);
-    });
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await dropCachedReplies(page);
     await context.setOffline(true);
     await server.stop();
     await page.goto("/magazines");
