@@ -297,8 +297,14 @@ test("each part fails and retries alone, and nothing jumps as parts arrive", asy
   await expect(countdown).not.toHaveText((await countdown.textContent())!);
   expect(await page.evaluate("shifts.reduce((sum, shift) => sum + shift, 0)")).toBeLessThan(0.02);
 
+  // From here on, no code arrives beyond the first download.
+  await page.context().route(/\/_expo\/.*\/(?!index-|__expo-metro)[^/]*\.js$/, (route) => route.abort());
+  await backend.publish.news({ title: "Only story", featured: true });
   await refuse("**/api/prayer-days?*");
   await open();
+  await button(page, "Next featured item").click();
+  await expect(button(page.getByTestId("featured"), /Only story/)).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByTestId("featured-track")).toHaveCount(0);
   await expect(page.getByTestId("next-prayer")).toContainText("It went wrong.");
   await expect(page.getByTestId("upcoming-events")).toContainText("Only event");
   await page.unrouteAll();

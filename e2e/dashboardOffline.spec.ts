@@ -147,7 +147,7 @@ test("a new release replaces the old, while an open tab keeps its typing and its
 
     const oldChunk = path.relative(
       folder,
-      filesIn(folder).find((file) => /ImportCentresScreen-.*\.js$/.test(file))!,
+      filesIn(folder).find((file) => /Carousel-.*\.js$/.test(file))!,
     );
     await release(folder);
     await page.evaluate(async () => {

@@ -41,10 +41,17 @@ function StillCarousel({ items, chosen, choose, onOpen }: CarouselProps): ReactE
   );
 }
 
-const Carousel = deferred(async () => (await import("./Carousel")).Carousel, {
-  placeholder: (props: CarouselProps) => <StillCarousel {...props} />,
-  compact: true,
-});
+// If the code never comes, the cards are still worth more than an error.
+const Carousel = deferred(
+  () =>
+    import("./Carousel").then(
+      (code) => code.Carousel,
+      () => StillCarousel,
+    ),
+  {
+    placeholder: (props: CarouselProps) => <StillCarousel {...props} />,
+  },
+);
 
 export function Featured({ query, settled }: Props): ReactElement {
   const items = useUnended(query.data?.featured ?? [], query.refetch);
