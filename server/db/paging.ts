@@ -44,7 +44,8 @@ export async function readPage<Sorted, Row extends Sorted & { id: string }>(
   const rows = await select({
     after: cursor ? afterCursor(ordering, cursor) : undefined,
     orderBy: [ordering.column, ordering.table.id].map((column) => (ordering.descending ? desc : asc)(column)),
-    limit: limit + 1,
+    // Written out: with a parameter here, PostgreSQL would plan a prepared statement afresh on every run.
+    limit: sql.raw(String(limit + 1)) as unknown as number,
   });
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
