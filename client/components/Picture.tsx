@@ -17,21 +17,27 @@ interface Props {
   fallback?: ReactNode;
 }
 
+/** Tried in this order from the size asked for: offline, only a smaller one may be on the device. */
+const SIZES: PictureSize[] = ["full", "card", "thumb"];
+
 export function Picture({ url, size, style, fallback }: Props): ReactElement {
   const styles = useStyles();
-  const uri = mediaUrl(pictureAt(url, size));
-  // A failure is remembered with the connection's state, so the picture is tried again when that changes.
-  const attempt = `${uri} ${useOffline()}`;
-  const [failed, setFailed] = useState<string | null>(null);
+  // Failures are remembered with the connection's state, so the picture is tried again when that changes.
+  const offline = useOffline();
+  const attempt = (address: string): string => `${address} ${offline}`;
+  const [failed, setFailed] = useState<string[]>([]);
+  const link = SIZES.slice(SIZES.indexOf(size))
+    .map((each) => pictureAt(url, each))
+    .find((each) => !failed.includes(attempt(each)));
   return (
     <View style={[styles.box, style]}>
-      {failed !== attempt ? (
+      {link ? (
         <Image
-          source={{ uri }}
+          source={{ uri: mediaUrl(link) }}
           accessibilityLabel=""
           accessible={false}
           contentFit="cover"
-          onError={() => setFailed(attempt)}
+          onError={() => setFailed([...failed.filter((each) => each.endsWith(`${offline}`)), attempt(link)])}
           style={StyleSheet.absoluteFill}
         />
       ) : (
@@ -40,7 +46,7 @@ export function Picture({ url, size, style, fallback }: Props): ReactElement {
             <AppText variant="detail" colour="textMuted" centred>
               The picture could not be loaded.
             </AppText>
-            <Button label="Retry" variant="plain" small onPress={() => setFailed(null)} />
+            <Button label="Retry" variant="plain" small onPress={() => setFailed([])} />
           </>
         ))
       )}
