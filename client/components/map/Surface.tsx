@@ -6,7 +6,7 @@ import type { Point } from "@shared/geo/point";
 import { useScheme } from "@/theme";
 import { MAP_COLOURS } from "@/theme/mapColours";
 import { MARK_BOX, MarkView, OriginView } from "./MarkView";
-import type { SurfaceProps } from "./types";
+import type { Mark, SurfaceProps } from "./types";
 
 function latLng({ lat, lng }: Point): LatLng {
   return { latitude: lat, longitude: lng };
@@ -19,6 +19,11 @@ function regionOf(camera: Camera, size: Size): Region {
 
 function cameraOf({ latitude, longitude, longitudeDelta }: Region, { width }: Size): Camera {
   return { lat: latitude, lng: longitude, zoom: Math.log2(((360 / longitudeDelta) * width) / worldWidth(0)) };
+}
+
+/** Android takes a picture of a marker, and no new one when only its colours change, so each look is a new marker. */
+function lookOf({ key, pin, count, chosen }: Mark): string {
+  return [key, pin?.rank, count, chosen].join(" ");
 }
 
 function PhoneMap({
@@ -42,7 +47,7 @@ function PhoneMap({
   const waiting = useRef<Region>(null);
   useImperativeHandle(ref, () => ({
     show(camera, animated) {
-      if (ready) view.current?.animateToRegion(regionOf(camera, size), animated ? 350 : 1);
+      if (ready) view.current?.animateToRegion(regionOf(camera, size), animated ? 350 : 0);
       else waiting.current = regionOf(camera, size);
     },
   }));
@@ -55,7 +60,7 @@ function PhoneMap({
     >
       <MapView
         ref={view}
-        aria-label={label}
+        accessibilityLabel={label}
         style={StyleSheet.absoluteFill}
         initialRegion={regionOf(initialCamera, size)}
         userInterfaceStyle={scheme}
@@ -68,7 +73,7 @@ function PhoneMap({
         showsScale={!still}
         onMapReady={() => {
           setReady(true);
-          if (waiting.current) view.current?.animateToRegion(waiting.current, 1);
+          if (waiting.current) view.current?.animateToRegion(waiting.current, 0);
           waiting.current = null;
         }}
         onPanDrag={onGrab}
@@ -88,16 +93,19 @@ function PhoneMap({
         ) : null}
         {origin && (
           <Marker
+            key={origin.accuracyKm === undefined ? "place" : "device"}
             coordinate={latLng(origin)}
             anchor={{ x: 0.5, y: 0.5 }}
-            aria-label="Distances are from here"
+            accessibilityLabel="Distances are from here"
           >
-            <OriginView origin={origin} />
+            <View collapsable={false}>
+              <OriginView origin={origin} />
+            </View>
           </Marker>
         )}
         {marks.map((mark) => (
           <Marker
-            key={mark.key}
+            key={lookOf(mark)}
             coordinate={latLng(mark)}
             // Google's map stands a marker on its point, and Apple's centres it there.
             centerOffset={{ x: 0, y: -MARK_BOX.height / 2 }}
@@ -105,7 +113,10 @@ function PhoneMap({
             accessibilityLabel={mark.spokenLabel}
             onPress={() => onPressMark(mark)}
           >
-            <MarkView mark={mark} />
+            {/* A marker takes the size of its first native view, and one that only lays out would be left out. */}
+            <View collapsable={false}>
+              <MarkView mark={mark} />
+            </View>
           </Marker>
         ))}
       </MapView>
