@@ -17,6 +17,7 @@ export function startSound({ uri, title, startAt, speed }: Track, report: SoundR
   const player = createAudioPlayer({ uri });
   // iOS cannot seek in a file that has not loaded, so what is asked for before then waits here.
   const wanted = { position: startAt, playing: true };
+  let heeded = false;
   let stage: "loading" | "seeking" | "ready" | "released" = "loading";
   // Without a tolerance of zero, iOS may land far from the position.
   const seekExactly = (position: number): Promise<void> => player.seekTo(position, 0, 0);
@@ -30,10 +31,17 @@ export function startSound({ uri, title, startAt, speed }: Track, report: SoundR
     if (wanted.playing) player.play();
   }
 
+  function phaseNow(status: AudioStatus): SoundPhase {
+    if (!status.isBuffering && status.playing === wanted.playing) heeded = true;
+    // While it buffers, Android goes on reporting what it was doing before the last play or pause.
+    if (status.isBuffering && !heeded && !status.didJustFinish) return wanted.playing ? "waiting" : "paused";
+    return phaseOf(status);
+  }
+
   const updates = player.addListener("playbackStatusUpdate", (status) => {
     if (status.error) report("failed");
     else if (stage === "ready")
-      report(phaseOf(status), { position: status.currentTime, duration: status.duration });
+      report(phaseNow(status), { position: status.currentTime, duration: status.duration });
     else if (stage === "loading" && status.isLoaded)
       begin().catch(() => stage !== "released" && report("failed"));
   });
@@ -44,10 +52,12 @@ export function startSound({ uri, title, startAt, speed }: Track, report: SoundR
     setSpeed,
     play() {
       wanted.playing = true;
+      heeded = false;
       if (stage === "ready") player.play();
     },
     pause() {
       wanted.playing = false;
+      heeded = false;
       player.pause();
     },
     seek(position) {

@@ -21,14 +21,19 @@ function mockAudioPlayer({ uri }: { uri: string }) {
     Object.assign(status, values);
     events.emit({ ...status, timeControlStatus: status.playing ? "playing" : "paused", ...once });
   };
+  // Android's status does not show a play or a pause that comes while it buffers.
+  const heed = (playing: boolean) =>
+    void Promise.resolve().then(() =>
+      change(status.isBuffering && require("react-native").Platform.OS === "android" ? {} : { playing }),
+    );
   return {
     ...events,
     uri,
     status,
     /** The device reports a change, and anything that it says only once, such as an error. */
     report: (values: object, once?: object) => act(async () => change(values, once)),
-    play: () => void Promise.resolve().then(() => change({ playing: true })),
-    pause: () => void Promise.resolve().then(() => change({ playing: false })),
+    play: () => heed(true),
+    pause: () => heed(false),
     seekTo: async (currentTime: number) => void (status.isLoaded && change({ currentTime })),
     setPlaybackRate: jest.fn(),
     setActiveForLockScreen: jest.fn(),
