@@ -1,16 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { KeyboardAvoidingView } from "@/platform/keyboard";
 import { GAP, GUTTER, RADIUS, themedStyles } from "@/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -46,7 +38,10 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + 24 }]}>
-        <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { transform: [{ translateY }] }]}
+        >
           <View style={styles.handle} />
           <View style={styles.head}>
             <AppText variant="section" heading={2} style={styles.title}>
