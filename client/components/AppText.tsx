@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 import { type ColourName, type TextVariant, TYPE, useColours } from "@/theme";
 
 interface Props extends TextProps {
@@ -19,8 +19,11 @@ export function AppText({
   ...rest
 }: Props): ReactElement {
   const colours = useColours();
+  // Unlike a View, a Text on Android takes no notice of aria-live, and no alert is read out without it.
+  const isLive = Platform.OS === "android" && (rest["aria-live"] === "polite" || rest.role === "alert");
   return (
     <Text
+      {...(isLive && { accessibilityLiveRegion: "polite" })}
       {...(heading && { role: "heading", "aria-level": heading })}
       style={[variants[variant], { color: colours[colour] }, centred && styles.centred, style]}
       {...rest}

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useId } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
+import { useAnnouncement } from "@/platform/announcement";
 import { font, RADIUS, themedStyles, useColours } from "@/theme";
 import { AppText } from "./AppText";
 
@@ -18,6 +19,7 @@ export function FieldFrame({
   children,
 }: FrameProps & { noteId?: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>
