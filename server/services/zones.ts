@@ -1,6 +1,5 @@
 import dayjs from "dayjs";
 import timezone from "dayjs/plugin/timezone.js";
-import { LRUCache } from "lru-cache";
 import type { ZoneOffset } from "@shared/schemas/prayerDay";
 import type { Zone } from "@shared/states";
 import { addDays, DAY, HOUR, MINUTE, offsetOf, offsetText } from "@shared/time/wallClock";
@@ -20,19 +19,12 @@ export function zoneOffsetAt(zone: Zone, instant: number): number {
   return offsetOf(format.format(instant));
 }
 
-// Intl and dayjs would otherwise be a sixth of the work of a list of events.
-const written = new LRUCache<string, string, { instant: number; zone: Zone }>({
-  max: 5000,
-  memoMethod(_key, _stale, { context: { instant, zone } }) {
-    const minutes = zoneOffsetAt(zone, instant);
-    return new Date(instant + minutes * MINUTE).toISOString().replace(/(\.000)?Z$/, offsetText(minutes));
-  },
-});
-
 /** ISO 8601 with the zone's offset. */
-export function isoInZone(date: Date, zone: Zone): string {
-  const instant = date.getTime();
-  return written.memo(`${zone} ${instant}`, { context: { instant, zone } });
+export function isoInZone(instant: Date, zone: Zone): string {
+  const minutes = zoneOffsetAt(zone, instant.getTime());
+  return new Date(instant.getTime() + minutes * MINUTE)
+    .toISOString()
+    .replace(/(\.000)?Z$/, offsetText(minutes));
 }
 
 /** The instant of a wall-clock time: the first, if the clocks repeat it; null, if they skip it. */
