@@ -1,14 +1,9 @@
-import { queryClient } from "./client";
+import { refreshAll } from "./dashboard";
 
 /**
- * Call after an admin's write. Everything is marked stale, because one write can show on many screens, and
- * what is on screen is read again.
+ * An admin's write, after which everything is read again, because one write can show on many screens. The outcome
+ * does not wait for that. A refusal refreshes too, as it means that what we hold is stale.
  */
-export function refreshAfterWrite(): Promise<void> {
-  return queryClient.invalidateQueries();
-}
-
-/** A write's outcome, without waiting for the refresh. A refusal refreshes too, as it means that ours is stale. */
 export function written<T>(write: Promise<T>): Promise<T> {
-  return write.finally(() => void refreshAfterWrite());
+  return write.finally(() => void refreshAll());
 }

@@ -9,10 +9,11 @@ import type {
   TimetablePreview,
 } from "@shared/schemas/importPreview";
 import type { PrayerDay } from "@shared/schemas/prayerDay";
+import { dayVersion } from "@shared/schemas/prayerDayEdit";
 import type { State } from "@shared/states";
 import type { PickedFile } from "@/platform/pickFile";
 import { exportCsv } from "./adminFiles";
-import { refreshAfterWrite } from "./adminRefresh";
+import { written } from "./adminRefresh";
 import { api } from "./api";
 import { upload } from "./upload";
 
@@ -28,18 +29,17 @@ export function previewCentres(file: PickedFile, query: SheetChoices): Promise<P
   return upload(importRoutes.previewCentres, file, { query });
 }
 
-/** Only the days that the preview showed as added or changed, so that no other day is overwritten unseen. */
+/** Only the days that the preview showed as added or changed, each with the times that it was shown to replace. */
 export async function publishTimetable({ items, changes }: Preview<PrayerDay>): Promise<void> {
-  await api(adminRoutes.putPrayerDays, {
-    body: { items: changes.flatMap(({ index }) => items[index] ?? []) },
-  });
-  void refreshAfterWrite();
+  const days = changes.flatMap(({ index, before }) =>
+    items[index] ? { ...items[index], version: dayVersion(before) } : [],
+  );
+  await written(api(adminRoutes.putPrayerDays, { body: { items: days } }));
 }
 
 /** All of them, since the server tells namesakes apart by the whole list. */
 export async function publishCentres({ items }: Preview<ImportedCentre>): Promise<void> {
-  await api(importRoutes.putCentres, { body: { items } });
-  void refreshAfterWrite();
+  await written(api(importRoutes.putCentres, { body: { items } }));
 }
 
 export function exportTimetable(year: number, state: State | undefined): Promise<void> {

@@ -6,8 +6,7 @@ import { ageGroup, contributionRate, rateInput } from "../schemas/contribution";
 import { registration } from "../schemas/event";
 import { letter, sentStatus } from "../schemas/letter";
 import { organisation, organisationInput, pledge, pledgeId, pledgeInput } from "../schemas/organisation";
-import { prayerDayInput } from "../schemas/prayerDay";
-import { dayKey, dayTimesInput, versionedDay } from "../schemas/prayerDayEdit";
+import { dayKey, dayTimesInput, versionedDay, versionedDayInput } from "../schemas/prayerDayEdit";
 import { route } from "./route";
 
 const read = { method: "GET", access: "admin" } as const;
@@ -19,7 +18,7 @@ export const registrant = registration.extend({
   displayName: z.string().nullable(),
   waitlistPosition: z.number().nullable(),
 });
-export const receivedLetter = letter.extend({ senderName: z.string() });
+const receivedLetter = letter.extend({ senderName: z.string() });
 
 export type Registrant = z.output<typeof registrant>;
 export type ReceivedLetter = z.output<typeof receivedLetter>;
@@ -52,7 +51,7 @@ export const adminRoutes = {
     path: "/admin/prayer-days",
     summary: "Add or replace prayer days, all or nothing",
     bulk: true,
-    body: z.object({ items: z.array(prayerDayInput).min(1).max(LIMITS.prayerDaysPerWrite) }),
+    body: z.object({ items: z.array(versionedDayInput).min(1).max(LIMITS.prayerDaysPerWrite) }),
     output: z.object({ saved: z.number() }),
   }),
   deletePrayerDay: route({

@@ -117,7 +117,7 @@ export const timetablePreview = findings.extend({
 });
 export type TimetablePreview = z.output<typeof timetablePreview>;
 
-/** It carries the version of the centre that it would replace. */
+/** It carries the version of the centre that it would replace, or 0 if it is new. */
 const importedCentre = centre.omit({ id: true }).partial({ version: true });
 export type ImportedCentre = z.output<typeof importedCentre>;
 

@@ -7,9 +7,9 @@ import { centres } from "../../db/schema";
 import { csvFile } from "../../http/csv";
 import { type Endpoint, endpoint } from "../../http/endpoint";
 import { readUpload } from "../../http/upload";
+import { publishedDays } from "../../services/publishing";
 import { CENTRE_COLUMNS } from "./centres/matching";
 import { publishCentres } from "./centres/publish";
-import { publishedDays } from "./timetable/published";
 
 const DAY_COLUMNS = ["state", "date", ...PRAYERS] as const;
 const DAY_HEADINGS = DAY_COLUMNS.map((column) => TIMETABLE_FIELDS[column]);

@@ -3,12 +3,16 @@ import { LIMITS } from "@shared/limits";
 import { adminRoutes } from "@shared/routes/admin";
 import { contentRoutes } from "@shared/routes/content";
 import { type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
+import { dayId, dayVersion } from "@shared/schemas/prayerDayEdit";
 import { STATE_FACTS } from "@shared/states";
+import { formatFullDay } from "@shared/time/format";
 import { daysBetween } from "@shared/time/wallClock";
+import type { Db } from "../../db/database";
 import { wholeList } from "../../db/paging";
 import { prayerDays } from "../../db/schema";
 import { type Endpoint, endpoint } from "../../http/endpoint";
 import { invalid } from "../../http/errors";
+import { changedSincePreview, publishedOn } from "../../services/publishing";
 import { zoneOffsets } from "../../services/zones";
 import { singleDayEndpoints } from "./singleDays";
 
@@ -18,6 +22,19 @@ function refuseRepeats(days: PrayerDay[]): void {
     if (seen.has(state + date)) throw invalid(`items.${index}.date`, `${state} has ${date} more than once.`);
     seen.add(state + date);
   });
+}
+
+/** A day that already has the new times is no conflict, so a publish whose reply was lost can be repeated. */
+async function refuseStale(tx: Db, days: (PrayerDay & { version?: string })[]): Promise<void> {
+  const versioned = days.filter(({ version }) => version !== undefined);
+  if (versioned.length === 0) return;
+  // The whole table, since a day that is not yet published has no row to lock. Reads carry on.
+  await tx.execute(sql`lock table ${prayerDays} in exclusive mode`);
+  const published = await publishedOn(tx, versioned);
+  const stale = versioned.find(
+    (day) => ![day.version, dayVersion(day)].includes(dayVersion(published.get(dayId(day)))),
+  );
+  if (stale) throw changedSincePreview(`${stale.state} on ${formatFullDay(stale.date)}`);
 }
 
 export const prayerDayEndpoints: Endpoint[] = [
@@ -36,16 +53,19 @@ export const prayerDayEndpoints: Endpoint[] = [
 
   endpoint(adminRoutes.putPrayerDays, { changes: ["prayerDays"] }, async ({ db, body: { items } }) => {
     refuseRepeats(items);
-    // One statement with one parameter: all or nothing, and far below the engines' parameter limits.
-    await db
-      .insert(prayerDays)
-      .select(
-        sql`select * from json_populate_recordset(null::${prayerDays}, ${JSON.stringify(items)}::text::json) order by state, date`,
-      )
-      .onConflictDoUpdate({
-        target: [prayerDays.state, prayerDays.date],
-        set: Object.fromEntries(PRAYERS.map((prayer) => [prayer, sql.raw(`excluded.${prayer}`)])),
-      });
+    await db.transaction(async (tx) => {
+      await refuseStale(tx, items);
+      // One statement with one parameter: far below the engines' parameter limits.
+      await tx
+        .insert(prayerDays)
+        .select(
+          sql`select * from json_populate_recordset(null::${prayerDays}, ${JSON.stringify(items)}::text::json) order by state, date`,
+        )
+        .onConflictDoUpdate({
+          target: [prayerDays.state, prayerDays.date],
+          set: Object.fromEntries(PRAYERS.map((prayer) => [prayer, sql.raw(`excluded.${prayer}`)])),
+        });
+    });
     return { saved: items.length };
   }),
 

@@ -41,6 +41,36 @@ test("without a version a day is simply replaced, but never with times out of or
   expect(await published()).toEqual([day({ asr: "16:00" })]);
 });
 
+test("an import publishes nothing once another admin has changed one of its days since the preview", async () => {
+  const [first, second] = prayerDays("NT", 2, "2027-04-03");
+  const fajrs = async () =>
+    (await server.admin(adminRoutes.prayerDays, { query: { state: "NT" } })).items.map(({ fajr }) => fajr);
+  const publish = (version: string) =>
+    server.admin(adminRoutes.putPrayerDays, {
+      body: {
+        items: [
+          { ...first!, version: NO_DAY },
+          { ...second!, version },
+        ],
+      },
+    });
+  const edited = await server.admin(adminRoutes.putPrayerDay, {
+    params: second!,
+    body: { ...second!, fajr: "04:30" },
+  });
+
+  for (const seen of [NO_DAY, edited.version.replace("04:30", "04:00")])
+    await expect(publish(seen)).rejects.toMatchObject({
+      ...conflict,
+      message: expect.stringMatching(/NT on .*4 Apr/),
+    });
+  expect(await fajrs()).toEqual(["04:30"]);
+
+  // The second is a retry after a lost reply.
+  for (const _ of [1, 2]) await publish(edited.version);
+  expect(await fajrs()).toEqual(["04:12", "04:12"]);
+});
+
 test("the admin's list pages through one state's days from a date", async () => {
   await server.publish.prayerDays([
     ...prayerDays("WA", 5, "2027-01-01"),

@@ -1,7 +1,7 @@
 import { and, eq, gte, type SQL, sql } from "drizzle-orm";
 import { adminRoutes } from "@shared/routes/admin";
 import { type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
-import { dayId, NO_DAY, type VersionedDay } from "@shared/schemas/prayerDayEdit";
+import { dayId, dayVersion, NO_DAY, type VersionedDay } from "@shared/schemas/prayerDayEdit";
 import { prayerDays } from "../../db/schema";
 import { type Endpoint, endpoint } from "../../http/endpoint";
 import { editConflict, found } from "../../http/errors";
@@ -12,7 +12,7 @@ const storedVersion = sql.join(
 );
 
 function withVersion(day: PrayerDay): VersionedDay {
-  return { ...day, id: dayId(day), version: PRAYERS.map((prayer) => day[prayer]).join("") };
+  return { ...day, id: dayId(day), version: dayVersion(day) };
 }
 
 function isDay({ state, date }: Pick<PrayerDay, "state" | "date">): SQL | undefined {

@@ -3,6 +3,7 @@ import fs from "node:fs";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { collectionRoutes } from "@shared/routes/collections";
 import { contentRoutes } from "@shared/routes/content";
+import { prayerDays } from "@testing/factories";
 import { backendForTests, launchApp } from "@testing/phone/app";
 
 const backend = backendForTests();
@@ -13,7 +14,7 @@ async function press(role: "button" | "radio", name: string | RegExp) {
   await act(async () => fireEvent.press(control));
 }
 
-test("a workbook from the phone's files is published for the state that the admin names", async () => {
+test("a workbook from the phone's files is published for the state that the admin names, once other edits are seen", async () => {
   await launchApp({ path: "/admin/import/timetable", session: backend.adminSession });
   willPick("huge.csv", "", 6 * 2 ** 20);
   await press("button", "Choose a file");
@@ -23,6 +24,13 @@ test("a workbook from the phone's files is published for the state that the admi
   await press("button", "Choose a file");
   await press("button", "State: Choose");
   await press("radio", /^NSW/);
+  await screen.findByRole("button", { name: "Publish 7 days" });
+
+  // Another admin publishes six of these dates first.
+  await backend.publish.prayerDays(prayerDays("NSW", 6, "2027-03-31"));
+  await press("button", "Publish 7 days");
+  await press("button", "Preview again");
+  await screen.findByText("6 changed");
   await press("button", "Publish 7 days");
   expect(await screen.findByText("Published 7 days.")).toBeVisible();
   const query = { state: "NSW", from: "2027-03-01", to: "2027-04-30" } as const;

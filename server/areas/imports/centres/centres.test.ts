@@ -62,6 +62,7 @@ it.each([
   expect(items).toEqual([
     {
       name: "Test",
+      version: 0,
       kind: "mosque",
       state: "NSW",
       suburb: "Parramatta",
@@ -125,6 +126,13 @@ it("publishes nothing if another admin has edited one of the centres since the p
   const before = await published();
   await expect(publish(items)).rejects.toMatchObject({ status: 409 });
   expect(await published()).toEqual(before);
+});
+
+it("publishes nothing once another admin has added one of the preview's new centres", async () => {
+  const { items } = await read(HEADER, ROW);
+  await server.publish.centre({ phone: "02 5550 0199" });
+  await expect(publish(items)).rejects.toMatchObject({ status: 409 });
+  expect(await published()).toMatchObject([{ phone: "02 5550 0199" }]);
 });
 
 it("warns of a renamed centre, and of a point in another state", async () => {

@@ -23,7 +23,7 @@ const LOST_ZERO = /^[2-478]\d{8}$/;
 function merged(item: ImportedCentre, cells: CentreCells, before: Centre | undefined): ImportedCentre {
   const lostZero = LOST_ZERO.test(item.phone ?? "") && item.phone !== before?.phone;
   const phone = lostZero ? `0${item.phone}` : item.phone;
-  if (!before) return { ...item, phone };
+  if (!before) return { ...item, phone, version: 0 };
   return {
     ...item,
     kind: cells.kind === undefined ? before.kind : item.kind,

@@ -2,7 +2,8 @@ import { eq, sql } from "drizzle-orm";
 import type { ImportedCentre } from "@shared/schemas/importPreview";
 import type { Db } from "../../../db/database";
 import { centres } from "../../../db/schema";
-import { HttpError, invalid } from "../../../http/errors";
+import { invalid } from "../../../http/errors";
+import { changedSincePreview } from "../../../services/publishing";
 import { groupBy } from "../sheets/repeats";
 import { addressKey, isSame, matchCentres } from "./matching";
 
@@ -21,11 +22,8 @@ export function publishCentres(db: Db, items: ImportedCentre[]): Promise<{ added
     for (const [index, item] of items.entries()) {
       const before = matches[index];
       if (before && isSame(before, item)) continue;
-      if (item.version !== undefined && item.version !== before?.version)
-        throw new HttpError(
-          409,
-          `Another admin has changed ${item.name} since this preview. Nothing was published.`,
-        );
+      if (item.version !== undefined && item.version !== (before?.version ?? 0))
+        throw changedSincePreview(item.name);
       if (!before) continue;
       await tx
         .update(centres)
@@ -33,7 +31,7 @@ export function publishCentres(db: Db, items: ImportedCentre[]): Promise<{ added
         .where(eq(centres.id, before.id));
       changed++;
     }
-    const added = items.filter((_, index) => !matches[index]);
+    const added = items.filter((_, index) => !matches[index]).map((item) => ({ ...item, version: 1 }));
     for (let start = 0; start < added.length; start += ROWS_PER_INSERT)
       await tx.insert(centres).values(added.slice(start, start + ROWS_PER_INSERT));
     return { added: added.length, changed };
