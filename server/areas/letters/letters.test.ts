@@ -29,6 +29,12 @@ test("a letter reaches the inbox without an e-mail address, and only an admin ch
   expect(await lettersOf(writer)).toMatchObject([{ id, status: "received" }]);
 });
 
+test("a letter marked as a draft is refused, since it could not be taken back", async () => {
+  const member = await server.newMember();
+  await expect(submit(member, { status: "draft" })).rejects.toMatchObject({ status: 422 });
+  expect(await lettersOf(member)).toEqual([]);
+});
+
 test("the length limits count characters, and a blank does not count as text", async () => {
   const member = await server.newMember();
   const longest = { subject: "🕌".repeat(150), body: "س".repeat(5000) };

@@ -16,8 +16,10 @@ async function titleOf(tx: Db, officerId: string | null): Promise<string> {
 }
 
 export const letterEndpoints: Endpoint[] = [
-  endpoint(memberRoutes.submitLetter, {}, ({ db, caller, body }) =>
+  endpoint(memberRoutes.submitLetter, {}, ({ db, caller, body, request }) =>
     db.transaction(async (tx) => {
+      if (request.body.status === "draft")
+        throw invalid("status", "The server keeps no drafts. Leave out the status to submit this letter.");
       const officerId = body.recipientType === "office" ? body.officerId : null;
       const values = { ...body, officerId, userId: caller.id, recipientTitle: await titleOf(tx, officerId) };
       // The update changes nothing; it makes a repeated request return the first letter.
