@@ -45,6 +45,12 @@ export function readReply<R extends Route>(
   contentType: string | null,
   text: string,
 ): RouteOutput<R> {
+  // A proxy refuses with a page of its own, and by default some pass only 1 MB.
+  if (status === 413 && !contentType?.includes("json"))
+    throw new ApiError(
+      status,
+      "This is too large for the server's proxy. Ask whoever runs the server to raise its limit.",
+    );
   if (status >= 400) {
     const { message, fields } = errorReply.parse(JSON.parse(text));
     throw new ApiError(status, message, fields);

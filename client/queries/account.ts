@@ -11,7 +11,7 @@ import type {
 } from "@shared/schemas/account";
 import type { State } from "@shared/states";
 import { deviceStore } from "@/lib/deviceStore";
-import { beginSession, updateUser, useSession, useUser } from "@/stores/session";
+import { beginSession, endSession, updateUser, useSession, useUser } from "@/stores/session";
 import { setHomeState, useSettings } from "@/stores/settings";
 import { api } from "./api";
 import { privateKey } from "./keys";
@@ -51,11 +51,17 @@ function homeStates(): { onDevice: State | null; lastSynced: State | undefined }
 
 /** A home state chosen here is sent, even one chosen offline; otherwise one chosen elsewhere is taken up. */
 async function syncAccount(): Promise<User> {
+  const { session } = useSession.getState();
   const { onDevice, lastSynced } = homeStates();
   const account =
     onDevice && onDevice !== lastSynced
       ? await api(accountRoutes.updateMe, { body: { homeState: onDevice } })
       : await api(accountRoutes.me);
+  // The token and the profile are stored apart, and a full device may have taken only one of them.
+  if (session === useSession.getState().session && session?.user.id !== account.id) {
+    await endSession({ expired: true });
+    return account;
+  }
   const since = homeStates();
   const untouched = since.onDevice === onDevice && since.lastSynced === lastSynced;
   if (untouched && account.homeState !== onDevice) setHomeState(account.homeState);

@@ -17,7 +17,8 @@ export async function tracked<T>(route: Route, send: (token: string | undefined)
   } catch (error) {
     if (error instanceof UnreachableError) useConnectivity.setState({ reachable: false });
     if (error instanceof ApiError) {
-      useConnectivity.setState({ reachable: true });
+      // From 502 up, the server or its database is down: stored data is shown as such until the probe succeeds.
+      useConnectivity.setState({ reachable: error.status < 502 });
       const isCurrent = token !== undefined && token === useSession.getState().session?.token;
       if (error.status === 401 && route.access !== "anyone" && isCurrent) await endSession({ expired: true });
     }

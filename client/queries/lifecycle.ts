@@ -25,7 +25,7 @@ function probeIfUnreachable(): void {
 
 /** Keeps the cache stored, private and fresh for as long as the app runs. Returns a stop. */
 export function watchData(): () => void {
-  let lastRecovery = 0;
+  let lastRecovery = -Infinity;
   const forget = (): void => forgetOthers(useSession.getState().session?.user.id);
   const probe = setInterval(probeIfUnreachable, PROBE_MS);
   const foreground = AppState.addEventListener("change", (status) => {
@@ -38,9 +38,10 @@ export function watchData(): () => void {
     useConnectivity.subscribe((now, before) => {
       const networkReturned = now.connected && !before.connected;
       // Spaced out, or one route that always fails beside one that works would refresh in a loop.
-      const serverReturned = isOffline(before) && !isOffline(now) && Date.now() - lastRecovery > PROBE_MS / 2;
+      const serverReturned =
+        isOffline(before) && !isOffline(now) && performance.now() - lastRecovery > PROBE_MS / 2;
       if (!networkReturned && !serverReturned) return;
-      lastRecovery = Date.now();
+      lastRecovery = performance.now();
       void queryClient.invalidateQueries(undefined, { cancelRefetch: networkReturned });
     }),
     watchNetwork((connected) => useConnectivity.setState({ connected })),

@@ -18,6 +18,10 @@ interface StoredQuery {
   data: unknown;
 }
 
+function queryKeyOf(key: string): QueryKey {
+  return JSON.parse(key.slice(PREFIX.length)) as QueryKey;
+}
+
 function trimRecent(): void {
   const newestFirst = queryClient
     .getQueryCache()
@@ -42,7 +46,7 @@ export function restoreCache(): void {
   for (const [key, text] of deviceStorage.entries(PREFIX)) {
     try {
       const { updatedAt, data } = JSON.parse(text) as StoredQuery;
-      queryClient.setQueryData(JSON.parse(key.slice(PREFIX.length)) as QueryKey, data, { updatedAt });
+      queryClient.setQueryData(queryKeyOf(key), data, { updatedAt });
     } catch {
       deviceStorage.removeItem(key);
     }
@@ -64,8 +68,10 @@ export function keepCacheStored(): () => void {
 
 /** Erases what belongs to anyone but this member. */
 export function forgetOthers(userId: string | undefined): void {
-  queryClient.removeQueries({
-    predicate: ({ queryKey: [scope, owner] }) =>
-      (scope === SCOPES.member || scope === SCOPES.private) && owner !== userId,
-  });
+  const isAnothers = ([scope, owner]: QueryKey): boolean =>
+    (scope === SCOPES.member || scope === SCOPES.private) && owner !== userId;
+  queryClient.removeQueries({ predicate: ({ queryKey }) => isAnothers(queryKey) });
+  // Another tab may have stored replies that this one never read.
+  for (const [key] of deviceStorage.entries(PREFIX))
+    if (isAnothers(queryKeyOf(key))) deviceStorage.removeItem(key);
 }

@@ -9,7 +9,7 @@ const useCounted = deviceStore<{ at: Record<string, number> }>("views", { at: {}
 
 async function countView(kind: ItemKind, id: string): Promise<void> {
   const countedToday = (): [string, number][] =>
-    Object.entries(useCounted.getState().at).filter(([, at]) => Date.now() - at < DAY);
+    Object.entries(useCounted.getState().at).filter(([, at]) => Math.abs(Date.now() - at) < DAY);
   if (countedToday().some(([counted]) => counted === id)) return;
   await api(kind === "event" ? contentRoutes.viewEvent : contentRoutes.viewArticle, { params: { id } });
   useCounted.setState({ at: Object.fromEntries([...countedToday(), [id, Date.now()]]) });
