@@ -23,7 +23,7 @@ export const SUBURB_ZOOM = 12;
 /** A map opens no closer than this, so that its surroundings can be recognised. */
 export const DISTRICT_ZOOM = 11;
 
-export const WHOLE_COUNTRY: Point[] = [
+const WHOLE_COUNTRY: Point[] = [
   { lat: -12, lng: 114 },
   { lat: -43, lng: 153.5 },
 ];

@@ -2,7 +2,7 @@ import { z } from "zod/v3";
 import { event } from "./event";
 import { newsItem } from "./publication";
 
-export const featuredItem = z.discriminatedUnion("kind", [
+const featuredItem = z.discriminatedUnion("kind", [
   event.extend({ kind: z.literal("event") }),
   newsItem.extend({ kind: z.literal("news") }),
 ]);

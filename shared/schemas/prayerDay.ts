@@ -43,7 +43,7 @@ export function inOrder(day: Record<Prayer, string>, context: z.RefinementCtx): 
 export const prayerDayInput = prayerDay.superRefine(inOrder);
 
 /** A zone's UTC offset in minutes, in force from an instant until the next entry. */
-export const zoneOffset = z.object({ from: z.string(), minutes: z.number() });
+const zoneOffset = z.object({ from: z.string(), minutes: z.number() });
 export type ZoneOffset = z.output<typeof zoneOffset>;
 
 /** `from` and `to` repeat the range asked for, so the app can tell "not published" from "not fetched". */

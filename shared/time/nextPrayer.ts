@@ -24,7 +24,7 @@ export function todayIn(timetable: Timetable, now: number): string {
   return dateAt(now, offsetAt(timetable.offsets, now));
 }
 
-export function findDay(timetable: Timetable, date: string): PrayerDay | undefined {
+function findDay(timetable: Timetable, date: string): PrayerDay | undefined {
   return timetable.items.find((day) => day.date === date);
 }
 
