@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { useOffline } from "@/lib/connectivity";
 import { GAP } from "@/theme";
 import { Button } from "./Button";
 import { columnStyle } from "./column";
@@ -38,6 +39,7 @@ export function ListScreen<T extends { id: string }>({
   ...header
 }: Props<T>): ReactElement {
   const paddingBottom = useEndPadding();
+  const offline = useOffline();
   const [refreshing, setRefreshing] = useState(false);
   const showMore = (): void => void query.fetchNextPage?.({ cancelRefetch: false });
 
@@ -71,10 +73,12 @@ export function ListScreen<T extends { id: string }>({
         onRefresh={refresh}
         onEndReached={() => query.hasNextPage && !query.error && showMore()}
         ListHeaderComponent={
-          <View style={styles.stack}>
-            <OfflineBanner updatedAt={query.dataUpdatedAt} />
-            {children}
-          </View>
+          offline || children ? (
+            <View style={styles.stack}>
+              <OfflineBanner updatedAt={query.dataUpdatedAt} />
+              {children}
+            </View>
+          ) : null
         }
         ListEmptyComponent={
           <View>
