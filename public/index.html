@@ -40,6 +40,26 @@
   </head>
   <body>
     <noscript>Youth Companion needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Shown until the app's code has come, which then replaces it. -->
+      <svg
+        role="img"
+        aria-label="Loading Youth Companion"
+        viewBox="0 0 100 100"
+        width="88"
+        height="88"
+        style="margin: auto"
+      >
+        <path
+          d="M50 4 63.5 17.5H82.5V36.5L96 50 82.5 63.5V82.5H63.5L50 96 36.5 82.5H17.5V63.5L4 50 17.5 36.5V17.5H36.5Z"
+          fill="none"
+          stroke="#d4af37"
+          stroke-width="4"
+          stroke-linejoin="round"
+        />
+        <circle cx="50" cy="50" r="22" fill="#d4af37" />
+        <circle cx="58" cy="44" r="18" fill="#1b4332" />
+      </svg>
+    </div>
   </body>
 </html>
