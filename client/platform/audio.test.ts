@@ -1,3 +1,4 @@
+import { setAudioModeAsync } from "expo-audio";
 import { device } from "@testing/phone/mediaModules";
 import { startSound } from "./audio";
 
@@ -32,4 +33,13 @@ test("a pause from the lock screen is followed, buffering or not", async () => {
   expect(phase()).toBe("playing");
   await player.report({ playing: false, isBuffering: true });
   expect(phase()).toBe("paused");
+});
+
+test("resuming takes the audio session back from whatever played meanwhile", async () => {
+  const { sound, player } = await start();
+  await player.report({ isLoaded: true });
+  sound.pause();
+  jest.mocked(setAudioModeAsync).mockClear();
+  sound.play();
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ interruptionMode: "doNotMix" }));
 });

@@ -7,13 +7,17 @@ function phaseOf({ didJustFinish, playing, isBuffering, timeControlStatus }: Aud
   return playing && !isBuffering ? "playing" : "waiting";
 }
 
-/** Starts a track, which goes on in the background with controls on the lock screen. */
-export function startSound({ uri, title, startAt, speed }: Track, report: SoundReport): Sound {
-  const audioMode = setAudioModeAsync({
+function takeAudioSession(): Promise<void> {
+  return setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     interruptionMode: "doNotMix",
   });
+}
+
+/** Starts a track, which goes on in the background with controls on the lock screen. */
+export function startSound({ uri, title, startAt, speed }: Track, report: SoundReport): Sound {
+  const audioMode = takeAudioSession();
   const player = createAudioPlayer({ uri });
   // iOS cannot seek in a file that has not loaded, so what is asked for before then waits here.
   const wanted = { position: startAt, playing: true };
@@ -53,7 +57,10 @@ export function startSound({ uri, title, startAt, speed }: Track, report: SoundR
     play() {
       wanted.playing = true;
       heeded = false;
-      if (stage === "ready") player.play();
+      if (stage !== "ready") return;
+      // Live TV leaves iOS's session mixing with other apps, and such a session has no lock screen controls.
+      takeAudioSession().catch(console.error);
+      player.play();
     },
     pause() {
       wanted.playing = false;
