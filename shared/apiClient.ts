@@ -83,7 +83,12 @@ export function createApiClient(origin: string, token?: string | null): ApiClien
         body: route.body ? JSON.stringify(parts.body ?? {}) : parts.form,
         signal: abort.signal,
       });
-      return readReply(route, response.status, response.headers.get("Content-Type"), await response.text());
+      // On Android, Expo's fetch never settles a body that is cut off, even when it is aborted.
+      const text = await new Promise<string>((resolve, reject) => {
+        abort.signal.addEventListener("abort", reject);
+        response.text().then(resolve, reject);
+      });
+      return readReply(route, response.status, response.headers.get("Content-Type"), text);
     } catch (error) {
       throw error instanceof ApiError ? error : new UnreachableError();
     } finally {

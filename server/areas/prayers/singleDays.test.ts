@@ -67,7 +67,8 @@ test("an import publishes nothing once another admin has changed one of its days
   expect(await fajrs()).toEqual(["04:30"]);
 
   // The second is a retry after a lost reply.
-  for (const _ of [1, 2]) await publish(edited.version);
+  await publish(edited.version);
+  await publish(edited.version);
   expect(await fajrs()).toEqual(["04:12", "04:12"]);
 });
 
