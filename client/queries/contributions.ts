@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  queryOptions,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import type { z } from "zod/v3";
 import { contentRoutes } from "@shared/routes/content";
 import { memberRoutes } from "@shared/routes/member";
@@ -11,12 +17,13 @@ import { type PagedQuery, usePagedQuery } from "./paged";
 
 export type EstimateInput = z.output<typeof estimateInput>;
 
+export const ratesQuery = queryOptions({
+  queryKey: keptKey("rates"),
+  queryFn: async () => (await api(contentRoutes.rates)).items,
+});
+
 export function useRates(): UseQueryResult<ContributionRate[]> {
-  return useQuery({
-    queryKey: keptKey("rates"),
-    queryFn: async () => (await api(contentRoutes.rates)).items,
-    staleTime: 0,
-  });
+  return useQuery({ ...ratesQuery, staleTime: 0 });
 }
 
 export function useEstimates(): PagedQuery<SavedEstimate> {
@@ -32,7 +39,7 @@ export function useEstimates(): PagedQuery<SavedEstimate> {
 
 /** The rates too: the server works at its own, which may be newer than those on screen. */
 function useRefresh(): () => Promise<unknown> {
-  const keys = [memberKey(useUser()?.id, "estimates"), keptKey("rates")];
+  const keys = [memberKey(useUser()?.id, "estimates"), ratesQuery.queryKey];
   return () => Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 

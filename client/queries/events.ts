@@ -1,11 +1,11 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { type QueryKey, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { contentRoutes } from "@shared/routes/content";
 import type { CommunityEvent, EventType } from "@shared/schemas/event";
 import type { State } from "@shared/states";
 import { readAllPages } from "./allPages";
 import { api } from "./api";
 import { recentKey } from "./keys";
-import { type PagedQuery, usePagedQuery } from "./paged";
+import { type PagedQuery, type PageReader, prefetchPages, usePagedQuery } from "./paged";
 import { refreshStale } from "./refreshStale";
 
 export interface EventFilter {
@@ -13,10 +13,19 @@ export interface EventFilter {
   state?: State;
 }
 
+function upcoming(filter: EventFilter): [QueryKey, PageReader<CommunityEvent>] {
+  return [
+    recentKey("events", filter),
+    (cursor) => api(contentRoutes.events, { query: { ...filter, cursor } }),
+  ];
+}
+
 export function useUpcomingEvents(filter: EventFilter): PagedQuery<CommunityEvent> {
-  return usePagedQuery(recentKey("events", filter), (cursor) =>
-    api(contentRoutes.events, { query: { ...filter, cursor } }),
-  );
+  return usePagedQuery(...upcoming(filter));
+}
+
+export function prefetchUpcomingEvents(): Promise<void> {
+  return prefetchPages(...upcoming({}));
 }
 
 /** Every event that touches these dates at its venue, past ones too. */

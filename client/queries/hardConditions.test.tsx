@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { adminRoutes } from "@shared/routes/admin";
 import { contentRoutes } from "@shared/routes/content";
 import { memberRoutes } from "@shared/routes/member";
 import { DAY } from "@shared/time/wallClock";
@@ -79,6 +80,24 @@ test.each([
   expect(await screen.findByText(/^Offline/, {}, { timeout: 3000 })).toBeVisible();
   expect(screen.getByText("Stored letter")).toBeVisible();
   expect(useSession.getState().session).not.toBeNull();
+});
+
+test("events, the calculator and the directory work offline without having been opened", async () => {
+  await backend.publish.event({ title: "Unopened event" });
+  await backend.publish.officer({ officeTitle: "Unopened office" });
+  await backend.admin(adminRoutes.putRate, { params: { ageGroup: "youth" }, body: { percent: 1 } });
+  await launchApp();
+  await waitFor(async () => expect(await everythingStored()).toContain("Unopened office"));
+
+  answerEverythingWith(502, "");
+  for (const [path, text] of [
+    ["/events", "Unopened event"],
+    ["/calculator", /1%/],
+    ["/directory", "Unopened office"],
+  ] as const) {
+    await launchApp({ path, restart: true });
+    expect(await screen.findByText(text)).toBeVisible();
+  }
 });
 
 test("a proxy's own limit on size is named, and is not taken for being offline", async () => {

@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import type { Page } from "@shared/schemas/common";
+import { queryClient } from "./client";
 
 /** A list's items so far, as one array. */
 export type PagedQuery<T> = UseInfiniteQueryResult<T[]>;
@@ -13,18 +14,34 @@ function allItems<T>({ pages }: InfiniteData<Page<T>>): T[] {
   return pages.flatMap((page) => page.items);
 }
 
-export function usePagedQuery<T>(
+export type PageReader<T> = (cursor: string | undefined) => Promise<Page<T>>;
+
+function paging<T>(
   queryKey: QueryKey,
-  readPage: (cursor: string | undefined) => Promise<Page<T>>,
-  options: { enabled?: boolean; staleTime?: number } = {},
-): PagedQuery<T> {
-  return useInfiniteQuery({
+  readPage: PageReader<T>,
+): {
+  queryKey: QueryKey;
+  queryFn(context: { pageParam: string }): Promise<Page<T>>;
+  initialPageParam: string;
+  getNextPageParam(page: Page<T>): string | null;
+} {
+  return {
     queryKey,
     queryFn: ({ pageParam }) => readPage(pageParam || undefined),
     // Empty, not undefined, which would come back from storage as null.
     initialPageParam: "",
-    getNextPageParam: (page: Page<T>) => page.nextCursor,
-    select: allItems<T>,
-    ...options,
-  });
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+export function prefetchPages<T>(queryKey: QueryKey, readPage: PageReader<T>): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(paging(queryKey, readPage));
+}
+
+export function usePagedQuery<T>(
+  queryKey: QueryKey,
+  readPage: PageReader<T>,
+  options: { enabled?: boolean; staleTime?: number } = {},
+): PagedQuery<T> {
+  return useInfiniteQuery({ ...paging(queryKey, readPage), select: allItems<T>, ...options });
 }

@@ -5,7 +5,10 @@ import { keepAppOffline } from "@/platform/serviceWorker";
 import { useSettings } from "@/stores/settings";
 import { centresQuery } from "./centres";
 import { queryClient } from "./client";
+import { ratesQuery } from "./contributions";
 import { dashboardQuery } from "./dashboard";
+import { prefetchUpcomingEvents } from "./events";
+import { officersQuery } from "./officers";
 import { organisationQuery, pledgesQuery } from "./organisation";
 import { timetableQuery } from "./timetable";
 
@@ -19,6 +22,9 @@ function offlineReads(): (() => Promise<void>)[] {
     ...STATES.map((state) => () => queryClient.prefetchQuery(timetableQuery(state))),
     () => queryClient.prefetchQuery(pledgesQuery),
     () => queryClient.prefetchQuery(centresQuery),
+    prefetchUpcomingEvents,
+    () => queryClient.prefetchQuery(ratesQuery),
+    () => queryClient.prefetchQuery(officersQuery),
   ];
 }
 
