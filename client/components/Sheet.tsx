@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useContext, useEffect, useState } from "react";
 import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
@@ -28,6 +29,9 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
     rise.start();
     return () => rise.stop();
   }, [translateY]);
+  // A screen that is left stays mounted, and its sheet would cover the next one.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
 
   return (
     <Modal
