@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/platform/announcement";
 import { RADIUS, useColours } from "@/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -27,6 +28,7 @@ export function InlineMessage({
   children,
 }: Props): ReactElement | null {
   const colours = useColours();
+  useAnnouncement(tone === "gold" ? null : text);
   if (!text) return null;
   const { tint, ink } = TONES[tone];
   return (
