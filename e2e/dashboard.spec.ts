@@ -14,8 +14,16 @@ test("a new install is empty until an admin publishes, and then a guest sees it 
   open,
   backend,
 }) => {
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  await page.route(/readiness/, (route) => answered.then(() => route.continue()));
   await open("/", { session: backend.adminSession });
+  // Until the checklist has come, nothing is drawn that it would push down.
+  await expect(page.getByTestId("next-prayer")).toContainText("Timetable not yet published");
+  await expect(page.getByTestId("upcoming-events")).toHaveCount(0);
+  answer();
   await expect(page.getByRole("heading", { name: "Publish these first · 0 of 4 done" })).toBeVisible();
+  await expect(page.getByTestId("upcoming-events")).toBeVisible();
   await expectAccessible(page);
   await button(page, /Publish a prayer timetable/).click();
   await expect(page).toHaveURL(/\/admin\//);
@@ -129,8 +137,8 @@ test.describe("with the device in Los Angeles", () => {
     await expect(card).toContainText("FajrDawn4:12 am AEDT03:07:00");
     await expect(page.getByText(/^Sun 3 Oct/)).toBeVisible();
 
-    await button(card, /Choose another state/).click();
-    await page.getByRole("radio", { name: /^WA/ }).click();
+    await button(page, /^WA times$/).click();
+    await expect(button(page, "WA times, shown")).toBeVisible();
     await expect(card).toContainText("FajrTomorrow4:12 am AWST06:07:00");
     await expect(page.getByText("Travelling: WA times")).toBeVisible();
     await expect(page.getByRole("switch", { name: "NSW only" })).toBeVisible();

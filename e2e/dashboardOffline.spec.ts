@@ -85,8 +85,7 @@ test("with the network off, the app starts with everything that it showed, and 3
 
   await page.clock.setSystemTime(Date.now() + 29 * DAY);
   await page.goto("/");
-  await page.getByRole("button", { name: /Choose another state/ }).click();
-  await page.getByRole("radio", { name: /^NT/ }).click();
+  await page.getByRole("button", { name: "NT times" }).click();
   await expect(page.getByTestId("next-prayer")).toContainText("ACST");
   await expect(page.getByTestId("upcoming-events")).toContainText("No upcoming events");
 

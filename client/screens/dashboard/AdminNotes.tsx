@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { Readiness } from "@shared/routes/dashboard";
 import { formatDay } from "@shared/time/format";
 import { Button } from "@/components/Button";
@@ -63,11 +63,8 @@ function timetableWarning({ timetables }: Readiness): string {
     .join("\n");
 }
 
-/** What an admin has yet to publish. */
-export function AdminNotes(): ReactElement | null {
+function Notes({ readiness }: { readiness: Readiness }): ReactElement {
   const navigation = useHomeNavigation();
-  const readiness = useReadiness(useIsFocused()).data;
-  if (!readiness) return null;
   const done = STEPS.filter((step) => step.isDone(readiness));
   return (
     <>
@@ -93,6 +90,18 @@ export function AdminNotes(): ReactElement | null {
           ))}
         </RowGroup>
       )}
+    </>
+  );
+}
+
+/** What an admin has yet to publish, above the children. These wait for the first answer, so as not to jump. */
+export function AdminNotes({ children }: { children: ReactNode }): ReactElement | null {
+  const { data, isFetched } = useReadiness(useIsFocused());
+  if (!data && !isFetched) return null;
+  return (
+    <>
+      {data && <Notes readiness={data} />}
+      {children}
     </>
   );
 }

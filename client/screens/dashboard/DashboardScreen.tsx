@@ -13,19 +13,21 @@ import { useTimetable } from "@/queries/timetable";
 import { useUser } from "@/stores/session";
 import { useHomeState, useStateInUse } from "@/stores/settings";
 import { GUTTER, themedStyles, useColours } from "@/theme";
+import { AdminNotes } from "./AdminNotes";
 import { Featured } from "./featured/Featured";
 import { Greeting, OVERLAP } from "./Greeting";
 import { PopularUpdates } from "./PopularUpdates";
 import { PrayerCard } from "./prayer/PrayerCard";
+import { StateStrip } from "./prayer/StateStrip";
 import { Travelling } from "./prayer/Travelling";
 import { usePreferences } from "./preferences";
 import { Shortcuts } from "./Shortcuts";
 import { UpcomingEvents } from "./UpcomingEvents";
 
-// These are extras, so neither their wait nor their failure is drawn.
-const UNSEEN = { frame: () => <></> };
-const TravelOffer = deferred(async () => (await import("./prayer/TravelOffer")).TravelOffer, UNSEEN);
-const AdminNotes = deferred(async () => (await import("./AdminNotes")).AdminNotes, UNSEEN);
+// An extra, so neither its wait nor its failure is drawn.
+const TravelOffer = deferred(async () => (await import("./prayer/TravelOffer")).TravelOffer, {
+  frame: () => <></>,
+});
 
 export function DashboardScreen(): ReactElement {
   const styles = useStyles();
@@ -52,6 +54,14 @@ export function DashboardScreen(): ReactElement {
   const scroll = useRef<ScrollView>(null);
   useScrollToTop(scroll);
 
+  const sections = (
+    <>
+      <UpcomingEvents query={events} state={eventsState} />
+      <Featured query={national} settled={settled} />
+      <PopularUpdates query={national} />
+    </>
+  );
+
   return (
     <View role="main" style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
       <View style={styles.backdrop} />
@@ -73,16 +83,14 @@ export function DashboardScreen(): ReactElement {
         <Greeting timetable={timetable.data} refreshing={refreshing} onRefresh={refresh}>
           <OfflineBanner updatedAt={oldest} />
           <InlineMessage text={refused ? "Couldn't refresh just now, so this may be out of date." : null} />
+          <StateStrip />
           <Travelling />
         </Greeting>
         <View style={styles.column}>
           <PrayerCard data={timetable.data} error={timetable.error} refetch={timetable.refetch} />
           {settled && <TravelOffer />}
           <Shortcuts />
-          {isAdmin && <AdminNotes />}
-          <UpcomingEvents query={events} state={eventsState} />
-          <Featured query={national} settled={settled} />
-          <PopularUpdates query={national} />
+          {isAdmin ? <AdminNotes>{sections}</AdminNotes> : sections}
         </View>
       </ScrollView>
     </View>

@@ -10,13 +10,13 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { useClock } from "@/hooks/useClock";
 import { useNextPrayer, useToday } from "@/hooks/useNextPrayer";
+import { useStateInUse } from "@/stores/settings";
 import { GUTTER, textUnits } from "@/theme";
 import { useHomeNavigation } from "../navigation";
 import { PrayerSkeleton } from "../skeletons";
 import { FridayRow } from "./FridayRow";
 import { dialSize, NextPrayerFace } from "./NextPrayerFace";
 import { Sky } from "./Sky";
-import { StatePicker } from "./StatePicker";
 
 type Query = Pick<UseQueryResult<Timetable>, "data" | "error" | "refetch">;
 
@@ -73,16 +73,14 @@ function Times({ timetable, retry }: { timetable: Timetable; retry: AbsenceProps
 export function PrayerCard({ data, error, refetch }: Query): ReactElement {
   // Until the state's offsets have come, Canberra's winter time is a close enough guess to hold the row's place.
   const friday = useClock(MINUTE, (now) => isFriday(data ? todayIn(data, now) : dateAt(now, 600)));
+  const state = useStateInUse();
   const dial = dialSize(useWindowDimensions().width);
   const retry = { label: "Retry", onPress: () => void refetch() };
   return (
     <Card testID="next-prayer" style={styles.card}>
-      <View style={styles.head}>
-        <AppText variant="caption" colour="goldText" heading={2} style={styles.eyebrow}>
-          Next prayer
-        </AppText>
-        <StatePicker />
-      </View>
+      <AppText variant="caption" colour="goldText" heading={2} style={styles.eyebrow}>
+        Next prayer · {state}
+      </AppText>
       <View style={styles.body}>
         {data ? (
           <Times timetable={data} retry={retry} />
@@ -98,8 +96,7 @@ export function PrayerCard({ data, error, refetch }: Query): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8, borderRadius: 22 },
-  head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
+  card: { gap: 0, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8, borderRadius: 22 },
   eyebrow: { fontWeight: "700", letterSpacing: 1, textTransform: "uppercase" },
   // Every form of the card is this high, so nothing below it moves as one gives way to another.
   body: { minHeight: textUnits(204) },

@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import { STATE_FACTS } from "@shared/states";
 import { Button } from "@/components/Button";
 import { InlineMessage } from "@/components/InlineMessage";
@@ -17,13 +18,19 @@ export function TravelOffer(): ReactElement | null {
   if (!here || here === shown || here === declined) return null;
   return (
     <InlineMessage tone="gold" icon="navigate-outline" text={`You seem to be in ${STATE_FACTS[here].name}.`}>
-      <Button
-        label="Not now"
-        variant="plain"
-        small
-        onPress={() => usePreferences.setState({ declinedState: here })}
-      />
-      <Button label={`Show ${here} times`} small onPress={() => visitState(here)} />
+      <View style={styles.buttons}>
+        <Button
+          label="Not now"
+          variant="plain"
+          small
+          onPress={() => usePreferences.setState({ declinedState: here })}
+        />
+        <Button label={`Show ${here} times`} small onPress={() => visitState(here)} />
+      </View>
     </InlineMessage>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, justifyContent: "flex-end", gap: 4 },
+});
