@@ -25,6 +25,7 @@ import { useTimetable } from "@/queries/timetable";
 import { toggleSavedCentre, useSavedCentres } from "@/stores/savedCentres";
 import { GAP } from "@/theme";
 import { useBasis } from "../basis";
+import { NoFridayRow } from "./NoFridayRow";
 
 function useFridayTime(centre: Centre): string | null {
   const state = clockState(centre);
@@ -98,12 +99,11 @@ export function CentreDetail({ centre }: { centre: Centre }): ReactElement {
             />
           }
         />
-        <ListRow
-          icon="time-outline"
-          tone="gold"
-          title={friday ?? "No Friday time listed"}
-          detail={friday ? "Friday prayer" : undefined}
-        />
+        {friday ? (
+          <ListRow icon="time-outline" tone="gold" title={friday} detail="Friday prayer" />
+        ) : (
+          <NoFridayRow from={origin ?? centre} />
+        )}
         {phone ? <ListRow icon="call-outline" title={phone} detail="Contact number" /> : null}
       </RowGroup>
       <Button
