@@ -47,7 +47,7 @@ function List({ collection }: { collection: ResourceName }): ReactElement {
       }
     : words
       ? { message: `Nothing matches "${words}"` }
-      : { message: "Nothing here yet", hint: `Choose "New ${noun}" to add the first.` };
+      : { message: `No ${title.toLowerCase()} yet`, hint: `Choose "New ${noun}" to add the first.` };
 
   return (
     <ListScreen

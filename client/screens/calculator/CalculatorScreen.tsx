@@ -60,15 +60,17 @@ export function CalculatorScreen(): ReactElement {
   const user = useUser();
   const rates = useRates();
   const estimates = useEstimates();
+  // One failure is enough on a screen, and its Retry is the form's.
+  const listed = user !== null && (rates.data !== undefined || estimates.data !== undefined);
   return (
     <ListScreen
       title="Contribution calculator"
-      query={user ? estimates : { ...rates, data: [] }}
-      empty={user && { icon: "calculator-outline", message: "No saved estimates", compact: true }}
+      query={listed ? estimates : { ...rates, data: [] }}
+      empty={listed ? { icon: "calculator-outline", message: "No saved estimates", compact: true } : null}
       renderItem={(estimate) => <EstimateRow estimate={estimate} />}
     >
       <QueryView query={rates}>{(published) => <EstimateForm rates={published} />}</QueryView>
-      {user && (
+      {listed && (
         <AppText variant="section" heading={2} style={styles.heading}>
           Saved estimates
         </AppText>

@@ -15,7 +15,7 @@ export function ImportCentresScreen(): ReactElement {
     <AdminOnly title={TITLE}>
       <ImportScreen
         title={TITLE}
-        hint="CSV, TSV or Excel (.xlsx), with a row for each centre: Name, State, Suburb, Address, Latitude and Longitude, and if you have them, Kind, Friday time and Phone."
+        hint="CSV, TSV or Excel (.xlsx), with a row for each centre: Name, State, Suburb, Address, Latitude and Longitude, and if you have them, Kind, Friday time and Phone. With only addresses, add a Coordinates column: right-click each place in Google Maps, and copy the two numbers at the top."
         subject={CENTRES}
         session={session}
         onFile={(name, file) => session.open(name, (choices) => previewCentres(file, choices))}
