@@ -51,7 +51,7 @@ export function createApp(
     cors({ maxAge: 7200 }),
     createApiRouter(endpoints, { services: { config, db, views }, publicDb, cache, announce }),
   );
-  app.use("/media", cors(), serveMedia(config));
+  app.use("/media", cors(), serveMedia(config, publicDb));
   if (webDir) app.use(serveWebApp(webDir));
   app.use(() => {
     throw gone();

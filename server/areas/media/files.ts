@@ -1,5 +1,7 @@
 import express, { type ErrorRequestHandler, type Router } from "express";
 import type { Config } from "../../config";
+import type { Db } from "../../db/database";
+import { withholdUnused } from "./unused";
 
 /** Players and caches act on these statuses, so they must not become the API's 422. */
 const answerUnmetCondition: ErrorRequestHandler = (error: { status?: number }, _request, response, next) => {
@@ -8,7 +10,7 @@ const answerUnmetCondition: ErrorRequestHandler = (error: { status?: number }, _
 };
 
 /** Uploaded files never change, and are sandboxed so that none can run as a page. */
-export function serveMedia({ mediaDir }: Config): Router {
+export function serveMedia({ mediaDir }: Config, db: Db): Router {
   const files = express.static(mediaDir, {
     immutable: true,
     maxAge: "1y",
@@ -20,5 +22,5 @@ export function serveMedia({ mediaDir }: Config): Router {
       response.setHeader("Cross-Origin-Resource-Policy", "cross-origin");
     },
   });
-  return express.Router().use(files, answerUnmetCondition);
+  return express.Router().use(withholdUnused(mediaDir, db), files, answerUnmetCondition);
 }
