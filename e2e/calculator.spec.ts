@@ -15,6 +15,24 @@ test("acceptance check 5: with no rate published the calculator is disabled, wit
   await expectAccessible(page);
 });
 
+test("with no answer from the server, one Retry brings back the form and the saved estimates", async ({
+  page,
+  open,
+  backend,
+}) => {
+  await page.route(/\/api\/(contribution-rates|me\/estimates)/, (route) => route.abort());
+  await open("/calculator", { session: backend.adminSession });
+  await expect(page.getByText(/Can't reach the server/)).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Saved estimates" })).toHaveCount(0);
+  await page.unrouteAll();
+  // The app may also recover unaided, and take the button away.
+  await page
+    .getByRole("button", { name: "Retry" })
+    .evaluateAll((all) => all.forEach((one) => (one as HTMLElement).click()));
+  await expect(page.getByLabel("Income amount")).toBeVisible();
+  await expect(page.getByText("No saved estimates")).toBeVisible();
+});
+
 test("an income is read as typed and sent nowhere until saved, and a guest keeps it through Sign in", async ({
   page,
   backend,
