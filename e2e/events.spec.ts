@@ -108,3 +108,23 @@ test("a promotion and a deletion are announced on opening, and listed as notices
   await expect(page.getByText(/Small camp on/)).toHaveText([/has been cancelled/, /now registered/]);
   await expectAccessible(page);
 });
+
+test("when the month cannot be read, the upcoming list marks its days and calls none empty", async ({
+  page,
+  backend,
+  open,
+}) => {
+  await page.clock.setFixedTime("2128-04-01T02:00:00Z");
+  await backend.publish.event({
+    title: "Annual rally",
+    startsAt: "2128-04-03T10:00",
+    endsAt: "2128-04-03T16:00",
+  });
+  await page.route(/\/api\/events\?.*from=/, (route) => route.abort());
+  await open("/events");
+  await page.getByRole("checkbox", { name: /Sat 3 Apr.*1 event/ }).click();
+  await expect(page.getByRole("heading", { name: "Sat 3 Apr 2128" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Annual rally/ })).toBeVisible();
+  await page.getByRole("checkbox", { name: "Mon 5 Apr" }).click();
+  await expect(page.getByText(/Can't reach the server/)).toBeVisible();
+});

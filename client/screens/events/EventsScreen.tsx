@@ -52,8 +52,12 @@ export function EventsScreen({ navigation }: ScreenProps<"Events">): ReactElemen
   const mine = useMyRegistrations().data;
   useFocusEffect(refreshStaleEvents);
 
+  // Offline the month may be missing. The upcoming list then marks what it can, but never proves a day empty.
+  const known = inMonth.data ?? upcoming.data ?? [];
+  const onDay = day ? eventsOn(known, day) : [];
+  const source = inMonth.data === undefined && onDay.length > 0 ? upcoming : inMonth;
   const listed = picked
-    ? { ...inMonth, data: day ? inMonth.data && eventsOn(inMonth.data, day) : inMonth.data }
+    ? { ...inMonth, dataUpdatedAt: source.dataUpdatedAt, data: day ? source.data && onDay : source.data }
     : upcoming;
   const period = picked && (day ? `on ${formatFullDay(day)}` : `in ${formatMonth(from)}`);
 
@@ -88,7 +92,7 @@ export function EventsScreen({ navigation }: ScreenProps<"Events">): ReactElemen
         month={from}
         today={today}
         chosen={day}
-        events={inMonth.data ?? []}
+        events={known}
         onStep={(by) => setPicked({ month: monthStart(from, by), day: null })}
         onChoose={(date) =>
           setPicked(date === null && from === monthStart(today) ? null : { month: from, day: date })
