@@ -13,7 +13,7 @@ const TARGETS = {
 };
 
 function fingerprint(sources: string[]): string {
-  const hash = createHash("sha256").update(process.env.QUICK_BUILD ?? "");
+  const hash = createHash("sha256");
   for (const file of sourceFiles(...COMMON, ...sources)) hash.update(file).update(fs.readFileSync(file));
   return hash.digest("hex");
 }

@@ -13,6 +13,5 @@ export async function buildWeb(folder: string): Promise<void> {
   finishPage(folder, await buildFonts(folder));
   await copyPdfFiles(folder);
   await buildServiceWorker(folder);
-  // Brotli's best takes a while, which a developer's rebuilds can skip.
-  if (!process.env.QUICK_BUILD) await compress(folder);
+  await compress(folder);
 }

@@ -23,6 +23,7 @@ import { Travelling } from "./prayer/Travelling";
 import { usePreferences } from "./preferences";
 import { Shortcuts } from "./Shortcuts";
 import { UpcomingEvents } from "./UpcomingEvents";
+import { useAfterFirstPaint } from "./useAfterFirstPaint";
 
 // An extra, so neither its wait nor its failure is drawn.
 const TravelOffer = deferred(async () => (await import("./prayer/TravelOffer")).TravelOffer, {
@@ -54,6 +55,7 @@ export function DashboardScreen(): ReactElement {
   const scroll = useRef<ScrollView>(null);
   useScrollToTop(scroll);
 
+  const painted = useAfterFirstPaint();
   const sections = (
     <>
       <UpcomingEvents query={events} state={eventsState} />
@@ -88,9 +90,9 @@ export function DashboardScreen(): ReactElement {
         </Greeting>
         <View style={styles.column}>
           <PrayerCard data={timetable.data} error={timetable.error} refetch={timetable.refetch} />
-          {settled && <TravelOffer />}
+          {painted && settled && <TravelOffer />}
           <Shortcuts />
-          {isAdmin ? <AdminNotes>{sections}</AdminNotes> : sections}
+          {painted && (isAdmin ? <AdminNotes>{sections}</AdminNotes> : sections)}
         </View>
       </ScrollView>
     </View>
