@@ -13,7 +13,7 @@ import { memberBrowser } from "./memberBrowser";
 
 // Makes the README's pictures from the demo's content.
 const FOLDER = "docs/screenshots";
-const PARRAMATTA = { latitude: -33.815, longitude: 151.003 };
+const MERRYLANDS = { latitude: -33.8363, longitude: 150.9893 };
 
 async function save(page: Page, name: string): Promise<void> {
   await page.waitForLoadState("networkidle");
@@ -29,7 +29,7 @@ async function main(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findBrowser() });
   try {
     const { session } = await fillDemo({ ...server, dataDir, admin: (await connect(server.url)).admin });
-    const options = { deviceScaleFactor: 2, geolocation: PARRAMATTA, permissions: ["geolocation"] };
+    const options = { deviceScaleFactor: 2, geolocation: MERRYLANDS, permissions: ["geolocation"] };
     const page = await (await memberBrowser(browser, server.url, session, options)).newPage();
     fs.mkdirSync(FOLDER, { recursive: true });
 

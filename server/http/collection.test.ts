@@ -1,5 +1,4 @@
 import { expect, test } from "vitest";
-import { adminRoutes } from "@shared/routes/admin";
 import { collectionRoutes } from "@shared/routes/collections";
 import { contentRoutes } from "@shared/routes/content";
 import { DAY } from "@shared/time/wallClock";
