@@ -1,48 +1,64 @@
-import { and, eq, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { adminRoutes } from "@shared/routes/admin";
 import { memberRoutes } from "@shared/routes/member";
 import { HEAD_TITLE } from "@shared/schemas/letter";
-import { type Db, only } from "../../db/database";
+import { builtOnce, type Db, only } from "../../db/database";
 import { newestFirst, readPage } from "../../db/paging";
 import { letters, officers, users } from "../../db/schema";
 import { type Endpoint, endpoint } from "../../http/endpoint";
 import { editConflict, found, HttpError, invalid } from "../../http/errors";
 
-async function titleOf(tx: Db, officerId: string | null): Promise<string> {
+async function titleOf(db: Db, officerId: string | null): Promise<string> {
   if (officerId === null) return HEAD_TITLE;
-  const [officer] = await tx.select().from(officers).where(eq(officers.id, officerId)).for("key share");
+  const [officer] = await db.select().from(officers).where(eq(officers.id, officerId));
   if (!officer) throw invalid("officerId", "This office is no longer in the directory. Choose another.");
   return officer.officeTitle;
 }
 
+const insertLetter = builtOnce((db: Db) =>
+  db
+    .insert(letters)
+    .values({
+      userId: sql.placeholder("userId"),
+      requestId: sql.placeholder("requestId"),
+      recipientType: sql.placeholder("recipientType"),
+      // Null if the office is deleted meanwhile, as it would be had the letter come first.
+      officerId: sql`(select id from ${officers} where id = ${sql.placeholder("officerId")} for key share)`,
+      recipientTitle: sql.placeholder("recipientTitle"),
+      subject: sql.placeholder("subject"),
+      body: sql.placeholder("body"),
+      contact: sql.placeholder("contact"),
+      createdAt: sql.placeholder("now"),
+      updatedAt: sql.placeholder("now"),
+    })
+    // The update changes nothing; it makes a repeated request return the first letter.
+    .onConflictDoUpdate({
+      target: [letters.userId, letters.requestId],
+      set: { userId: sql`excluded.user_id` },
+    })
+    .returning()
+    .prepare("insert_letter"),
+);
+
 export const letterEndpoints: Endpoint[] = [
-  endpoint(memberRoutes.submitLetter, {}, ({ db, caller, body, request }) =>
-    db.transaction(async (tx) => {
-      if (request.body.status === "draft")
-        throw invalid("status", "The server keeps no drafts. Leave out the status to submit this letter.");
-      const officerId = body.recipientType === "office" ? body.officerId : null;
-      const values = { ...body, officerId, userId: caller.id, recipientTitle: await titleOf(tx, officerId) };
-      // The update changes nothing; it makes a repeated request return the first letter.
-      const letter = only(
-        await tx
-          .insert(letters)
-          .values(values)
-          .onConflictDoUpdate({ target: [letters.userId, letters.requestId], set: { userId: caller.id } })
-          .returning(),
+  endpoint(memberRoutes.submitLetter, {}, async ({ db, caller, body, request }) => {
+    if (request.body.status === "draft")
+      throw invalid("status", "The server keeps no drafts. Leave out the status to submit this letter.");
+    const officerId = body.recipientType === "office" ? body.officerId : null;
+    const values = { ...body, officerId, userId: caller.id, recipientTitle: await titleOf(db, officerId) };
+    const letter = only(await insertLetter(db).execute({ ...values, now: new Date() }));
+    if (
+      (["subject", "body", "contact", "recipientTitle"] as const).some(
+        (field) => letter[field] !== values[field],
+      )
+    ) {
+      throw new HttpError(
+        409,
+        "An earlier version of this letter was already submitted. Submit again to send this one too.",
       );
-      if (
-        (["subject", "body", "contact", "officerId"] as const).some(
-          (field) => letter[field] !== values[field],
-        )
-      ) {
-        throw new HttpError(
-          409,
-          "An earlier version of this letter was already submitted. Submit again to send this one too.",
-        );
-      }
-      return letter;
-    }),
-  ),
+    }
+    return letter;
+  }),
 
   endpoint(memberRoutes.letters, {}, ({ db, caller, query }) =>
     readPage(newestFirst(letters), query, ({ after, orderBy, limit }) =>
