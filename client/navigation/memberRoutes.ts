@@ -111,7 +111,7 @@ export const memberRoutes: LazyRoutes<MemberParams> = {
   ),
   Compose: lazyRoute(
     "letters/compose",
-    "Write a letter",
+    "Compose a letter",
     async () => (await import("@/screens/letters/ComposeScreen")).ComposeScreen,
   ),
   Letter: lazyRoute(

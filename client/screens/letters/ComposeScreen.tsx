@@ -12,7 +12,7 @@ export function ComposeScreen({ route, navigation }: ScreenProps<"Compose">): Re
   const [newId] = useState(randomId);
   const draftId = id.safeParse(route.params?.draftId).data ?? newId;
   return (
-    <Screen title="Write a letter">
+    <Screen title="Compose a letter">
       {user ? (
         <LetterForm
           key={`${user.id} ${draftId}`}
