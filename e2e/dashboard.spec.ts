@@ -220,6 +220,7 @@ test.describe("on a touch screen", () => {
     open,
     backend,
   }) => {
+    await page.emulateMedia({ reducedMotion: "no-preference" });
     const stories = [];
     for (const number of [1, 2, 3, 4])
       stories.push(

@@ -109,7 +109,7 @@ test("news pages on, a failed picture has Retry, and pledges are read offline at
   await open("/news");
   await expect(page.getByRole("button", { name: /^Story/ }).first()).toContainText("Story 21");
   await expectAccessible(page);
-  await page.route(`**${imageUrl}`, (route) => route.abort());
+  await page.route("**/media/pictures/**", (route) => route.abort());
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 2000);

@@ -55,6 +55,8 @@ export async function launchApp({ path = "/", homeState = "NSW", session, stores
   jest.mocked(getLinkingURL).mockReturnValue(`youthcompanion:/${path}`);
   render(<App />);
   await waitFor(() => expect(screen.getAllByRole("heading").length).toBeGreaterThan(0));
+  // The dashboard builds its lower parts on its second frame.
+  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 }
 
 /** Tells the app, as the phone would, that the network has gone or come back. */
