@@ -9,7 +9,7 @@ import { expect, expectAccessible, test } from "./support/test";
 const button = (within: Page | Locator, name: string | RegExp) => within.getByRole("button", { name });
 const inDays = (days: number) => ({ startsAt: fromNow(days * DAY), endsAt: fromNow(days * DAY + HOUR) });
 
-test("a new install is empty until an admin publishes, and then a guest sees it all", async ({
+test("acceptance check 12: a new install is empty until an admin publishes, and then a guest sees it all", async ({
   page,
   open,
   backend,
