@@ -27,14 +27,11 @@
         outline: 2px solid #b08d1e;
         outline-offset: -2px;
       }
-      .icon {
+      [data-icon] {
         display: block;
         flex: none;
         overflow: hidden;
         font: normal 1em/1 Ionicons;
-      }
-      .icon::before {
-        content: attr(data-glyph);
       }
     </style>
   </head>

@@ -1,13 +1,8 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
+import { Image } from "react-native";
 
 export function Emblem({ size }: { size: number }): ReactElement {
   return (
-    <Image
-      source={require("../../assets/emblem.png")}
-      accessibilityLabel=""
-      accessible={false}
-      style={{ width: size, height: size }}
-    />
+    <Image source={require("../../assets/emblem.png")} aria-hidden style={{ width: size, height: size }} />
   );
 }

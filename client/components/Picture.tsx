@@ -1,12 +1,12 @@
-import { Image } from "expo-image";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 import { pictureAt, type PictureSize } from "@shared/media";
 import { useOffline } from "@/lib/connectivity";
 import { mediaUrl } from "@/lib/links";
 import { themedStyles } from "@/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { CoverImage } from "./CoverImage";
 
 interface Props {
   url: string;
@@ -32,13 +32,9 @@ export function Picture({ url, size, style, fallback }: Props): ReactElement {
   return (
     <View style={[styles.box, style]}>
       {link ? (
-        <Image
-          source={{ uri: mediaUrl(link) }}
-          accessibilityLabel=""
-          accessible={false}
-          contentFit="cover"
+        <CoverImage
+          uri={mediaUrl(link)}
           onError={() => setFailed([...failed.filter((each) => each.endsWith(`${offline}`)), attempt(link)])}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         (fallback ?? (

@@ -50,12 +50,12 @@ function cairo(weight: number, style: string): Face[] {
   ];
 }
 
-function iconsInUse(): Range[] {
+function iconsInUse(): [name: string, code: number][] {
   const source = sourceFiles("client")
     .filter((file) => /\.tsx?$/.test(file))
     .map((file) => fs.readFileSync(file, "utf8"));
   const quoted = new Set(source.join("").match(/(?<=")[a-z-]+(?=")/g));
-  return Object.entries(glyphs).flatMap(([name, code]): Range[] => (quoted.has(name) ? [[code, code]] : []));
+  return Object.entries(glyphs).filter(([name]) => quoted.has(name));
 }
 
 function characters(ranges: Range[]): string {
@@ -66,8 +66,9 @@ function characters(ranges: Range[]): string {
     .join("");
 }
 
-/** Writes WOFF2 subsets, and returns the tags that load them without holding up the first paint. */
+/** Writes WOFF2 subsets, and returns the tags that load them without holding up the first paint, and draw the icons. */
 export async function buildFonts(folder: string): Promise<string> {
+  const icons = iconsInUse();
   const faces: Face[] = [
     ...cairo(400, "Regular"),
     ...cairo(700, "Bold"),
@@ -81,12 +82,12 @@ export async function buildFonts(folder: string): Promise<string> {
       family: "Ionicons",
       weight: 400,
       file: "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf",
-      ranges: iconsInUse(),
+      ranges: icons.map(([, code]) => [code, code]),
       early: true,
     },
   ];
   fs.mkdirSync(`${folder}/fonts`);
-  const rules: string[] = [];
+  const rules = icons.map(([name, code]) => `[data-icon=${name}]::before{content:"\\${code.toString(16)}"}`);
   const preloads: string[] = [];
   for (const { family, weight, file, ranges, early } of faces) {
     const font = await subsetFont(fs.readFileSync(require.resolve(file)), characters(ranges), {
