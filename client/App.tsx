@@ -1,6 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useLayoutEffect, useState } from "react";
 import { useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashBoundary, CrashMessage } from "@/components/CrashBoundary";
@@ -16,8 +16,11 @@ import { PALETTES } from "@/theme/colours";
 /** A failed read is not taken for an empty device, whose defaults would be saved over the member's drafts. */
 function useLaunch(): { phase: "loading" | "ready" | "failed"; retry(): void } {
   const [phase, setPhase] = useState<"loading" | "ready" | "failed">("loading");
-  useEffect(() => {
+  // With the first screen's own frame: the web's splash has a countdown too, and one must take over from the other.
+  useLayoutEffect(() => {
     if (phase !== "loading") hideSplash();
+  }, [phase]);
+  useEffect(() => {
     if (phase === "ready") return watchData();
     if (phase === "failed") return;
     loadDeviceData().then(

@@ -1,8 +1,8 @@
 import fs from "node:fs";
 import type { Page } from "@playwright/test";
 import { calculatedTimetable } from "@server/services/calculatedTimetable";
+import { PRAYERS } from "@shared/prayers";
 import { contentRoutes } from "@shared/routes/content";
-import { PRAYERS } from "@shared/schemas/prayerDay";
 import { expect, expectAccessible, test } from "./support/test";
 
 const FIXTURES = "server/areas/imports/fixtures";

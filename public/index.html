@@ -23,6 +23,13 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: flex;
+        color: white;
+        background: #1b4332;
+      }
       :focus-visible {
         outline: 2px solid #b08d1e;
         outline-offset: -2px;
@@ -36,9 +43,10 @@
     </style>
   </head>
   <body>
-    <noscript>Youth Companion needs JavaScript.</noscript>
-    <div id="root">
-      <!-- Shown until the app's code has come, which then replaces it. -->
+    <div id="root"></div>
+    <!-- The app removes this as it draws its first screen. -->
+    <div id="splash">
+      <noscript>Youth Companion needs JavaScript.</noscript>
       <svg
         role="img"
         aria-label="Loading Youth Companion"
@@ -54,8 +62,7 @@
           stroke-width="4"
           stroke-linejoin="round"
         />
-        <circle cx="50" cy="50" r="22" fill="#d4af37" />
-        <circle cx="58" cy="44" r="18" fill="#1b4332" />
+        <path d="M49.75 28A22 22 0 1 0 71.05 56.4 18 18 0 1 1 49.75 28Z" fill="#d4af37" />
       </svg>
     </div>
   </body>

@@ -1,7 +1,8 @@
 import fs from "node:fs";
 import writeXlsxFile from "write-excel-file/node";
+import { PRAYERS } from "@shared/prayers";
 import { importRoutes } from "@shared/routes/imports";
-import { type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
+import type { PrayerDay } from "@shared/schemas/prayerDay";
 import type { Backend } from "./backend";
 
 type Content = string | Buffer;

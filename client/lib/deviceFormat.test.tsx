@@ -7,6 +7,7 @@ import { see } from "@testing/phone/console";
 import { device } from "@testing/phone/mediaModules";
 import { writeToken } from "@/platform/tokenStorage";
 import { queryClient } from "@/queries/client";
+import { storeKey } from "./deviceFormat";
 import * as deviceStores from "./deviceStore";
 
 // What a device held under format 1, by storage key. Every later release must open it whole, so a new store or
@@ -29,7 +30,7 @@ function allStores(): Map<string, StoreApi<object>> {
   for (const { file, code } of sources)
     if (/\b(deviceStore|createShelf)[<(]/.test(code)) require(`../${file}`);
   const { calls, results } = jest.mocked(deviceStores.deviceStore).mock;
-  return new Map(calls.map(([name], index) => [deviceStores.storeKey(name), results[index]!.value]));
+  return new Map(calls.map(([name], index) => [storeKey(name), results[index]!.value]));
 }
 
 const stores = allStores();

@@ -1,13 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
+import { DEVICE_FORMAT, storeKey } from "./deviceFormat";
 import { deviceStorage, useUnsavedKeys } from "./deviceStorage";
-
-/** The format of what the app keeps on the device. Raising it needs a migration and a new fixture. */
-export const DEVICE_FORMAT = 1;
-
-export function storeKey(name: string): string {
-  return `store:${name}`;
-}
 
 /** Null if the text is not a store's. */
 function formatOf(text: string | null): number | null {

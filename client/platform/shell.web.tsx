@@ -3,8 +3,9 @@ import { ScrollView, type ScrollViewProps } from "react-native";
 
 // The gesture and keyboard libraries are left out here: they would double the first download.
 
-/** The page's own splash is inside the root element, which React replaces. */
-export function hideSplash(): void {}
+export function hideSplash(): void {
+  document.getElementById("splash")?.remove();
+}
 
 export function matchSystemChrome(forced: "light" | "dark" | null, background: string): void {
   document.documentElement.style.colorScheme = forced ?? "light dark";

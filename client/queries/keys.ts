@@ -1,4 +1,5 @@
 import type { QueryKey } from "@tanstack/react-query";
+import type { State } from "@shared/states";
 
 /** A key's first part decides what becomes of its data. */
 export const SCOPES = {
@@ -24,3 +25,6 @@ export const privateKey = (userId: string | undefined, ...parts: unknown[]): Que
   userId,
   ...parts,
 ];
+
+/** Here, since the web's launch screen reads the same stored reply without the rest of the app. */
+export const timetableKey = (state: State): QueryKey => keptKey("timetable", state);

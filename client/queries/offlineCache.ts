@@ -1,25 +1,18 @@
 import type { Query, QueryKey } from "@tanstack/react-query";
+import { REPLY_PREFIX, type StoredReply } from "@/lib/deviceFormat";
 import { deviceStorage } from "@/lib/deviceStorage";
-import { DEVICE_FORMAT } from "@/lib/deviceStore";
 import { isGone } from "./api";
 import { queryClient } from "./client";
 import { SCOPES } from "./keys";
 
-// One storage entry a query: Android cannot read back an entry of more than about 2 MB.
-const PREFIX = `cache:${DEVICE_FORMAT}:`;
 const STORED: unknown[] = [SCOPES.kept, SCOPES.recent, SCOPES.member];
 
 // In characters. Browsers allow about 5 million and Android 6 MB in all, and drafts must always fit.
 const LARGEST_ENTRY = 1_500_000;
 const RECENT_BUDGET = 500_000;
 
-interface StoredQuery {
-  updatedAt: number;
-  data: unknown;
-}
-
 function queryKeyOf(key: string): QueryKey {
-  return JSON.parse(key.slice(PREFIX.length)) as QueryKey;
+  return JSON.parse(key.slice(REPLY_PREFIX.length)) as QueryKey;
 }
 
 function trimRecent(): void {
@@ -29,23 +22,23 @@ function trimRecent(): void {
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   let used = 0;
   for (const { queryHash } of newestFirst) {
-    used += deviceStorage.getItem(PREFIX + queryHash)?.length ?? 0;
-    if (used > RECENT_BUDGET) deviceStorage.removeItem(PREFIX + queryHash);
+    used += deviceStorage.getItem(REPLY_PREFIX + queryHash)?.length ?? 0;
+    if (used > RECENT_BUDGET) deviceStorage.removeItem(REPLY_PREFIX + queryHash);
   }
 }
 
 function store({ queryKey, queryHash, state }: Query): void {
-  const text = JSON.stringify({ updatedAt: state.dataUpdatedAt, data: state.data } satisfies StoredQuery);
-  if (text.length > LARGEST_ENTRY) deviceStorage.removeItem(PREFIX + queryHash);
-  else deviceStorage.setItem(PREFIX + queryHash, text);
+  const text = JSON.stringify({ updatedAt: state.dataUpdatedAt, data: state.data } satisfies StoredReply);
+  if (text.length > LARGEST_ENTRY) deviceStorage.removeItem(REPLY_PREFIX + queryHash);
+  else deviceStorage.setItem(REPLY_PREFIX + queryHash, text);
   if (queryKey[0] === SCOPES.recent) trimRecent();
 }
 
 /** Puts stored replies back, marked stale, so that screens draw from them at once and then refresh. */
 export function restoreCache(): void {
-  for (const [key, text] of deviceStorage.entries(PREFIX)) {
+  for (const [key, text] of deviceStorage.entries(REPLY_PREFIX)) {
     try {
-      const { updatedAt, data } = JSON.parse(text) as StoredQuery;
+      const { updatedAt, data } = JSON.parse(text) as StoredReply;
       queryClient.setQueryData(queryKeyOf(key), data, { updatedAt });
     } catch {
       deviceStorage.removeItem(key);
@@ -61,7 +54,7 @@ export function keepCacheStored(): () => void {
     const action = event.type === "updated" ? event.action : undefined;
     if (action?.type === "success") store(query);
     else if (event.type === "removed" || (action?.type === "error" && isGone(action.error))) {
-      deviceStorage.removeItem(PREFIX + query.queryHash);
+      deviceStorage.removeItem(REPLY_PREFIX + query.queryHash);
     }
   });
 }
@@ -72,6 +65,6 @@ export function forgetOthers(userId: string | undefined): void {
     (scope === SCOPES.member || scope === SCOPES.private) && owner !== userId;
   queryClient.removeQueries({ predicate: ({ queryKey }) => isAnothers(queryKey) });
   // Another tab may have stored replies that this one never read.
-  for (const [key] of deviceStorage.entries(PREFIX))
+  for (const [key] of deviceStorage.entries(REPLY_PREFIX))
     if (isAnothers(queryKeyOf(key))) deviceStorage.removeItem(key);
 }

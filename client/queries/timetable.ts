@@ -5,11 +5,11 @@ import type { State } from "@shared/states";
 import { offlineRange } from "@shared/time/offlineRange";
 import { HOUR } from "@shared/time/wallClock";
 import { api } from "./api";
-import { keptKey } from "./keys";
+import { timetableKey } from "./keys";
 
 export function timetableQuery(state: State): { queryKey: QueryKey; queryFn(): Promise<Timetable> } {
   return {
-    queryKey: keptKey("timetable", state),
+    queryKey: timetableKey(state),
     queryFn: () => api(contentRoutes.prayerDays, { query: { state, ...offlineRange(Date.now()) } }),
   };
 }

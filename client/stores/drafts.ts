@@ -1,7 +1,8 @@
 import type { z } from "zod/v3";
 import type { letterInput } from "@shared/schemas/letter";
+import { storeKey } from "@/lib/deviceFormat";
 import { useUnsavedKeys } from "@/lib/deviceStorage";
-import { deviceStore, storeKey } from "@/lib/deviceStore";
+import { deviceStore } from "@/lib/deviceStore";
 
 export interface Draft {
   id: string;

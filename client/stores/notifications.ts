@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { Prayer } from "@shared/schemas/prayerDay";
+import type { Prayer } from "@shared/prayers";
 import { deviceStore } from "@/lib/deviceStore";
 import { notifier } from "@/platform/notifier";
 import type { Permission } from "@/platform/notifierTypes";

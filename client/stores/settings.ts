@@ -3,7 +3,7 @@ import { deviceStore } from "@/lib/deviceStore";
 
 export type Appearance = "auto" | "light" | "dark";
 
-interface Settings {
+export interface Settings {
   /** Null until onboarding is done. */
   homeState: State | null;
   /** The state whose times a travelling member is looking at. */

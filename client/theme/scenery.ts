@@ -1,4 +1,4 @@
-import type { Prayer } from "@shared/schemas/prayerDay";
+import type { Prayer } from "@shared/prayers";
 
 /** Pictures drawn in code. Like photographs, they are the same in both themes. */
 export const SCENERY = {

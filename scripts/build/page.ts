@@ -2,16 +2,16 @@ import { hash } from "node:crypto";
 import fs from "node:fs";
 import { buildSync } from "esbuild";
 
-function writeEarlyScript(folder: string): string {
+function writeLaunchScript(folder: string): string {
   const { outputFiles } = buildSync({
-    entryPoints: ["scripts/build/earlyScript.ts"],
+    entryPoints: ["client/launch/index.ts"],
     bundle: true,
     minify: true,
     target: "es2020",
     write: false,
   });
   const code = outputFiles.map((file) => file.text).join("");
-  const url = `/early-${hash("sha256", code).slice(0, 16)}.js`;
+  const url = `/launch-${hash("sha256", code).slice(0, 16)}.js`;
   fs.writeFileSync(folder + url, code);
   return url;
 }
@@ -39,10 +39,8 @@ export function finishPage(folder: string, headTags: string): void {
   if (!commonTag)
     throw new Error("Expo's page no longer loads a common chunk; scripts/build/page.ts needs updating.");
   tuneBundle(folder + /src="([^"]*\/index-[^"]*)"/.exec(page)?.[1]);
-  const head = [
-    `<meta name="common-code" content="${commonPath}">`,
-    `<script src="${writeEarlyScript(folder)}" async fetchpriority="high"></script>`,
-    headTags,
-  ];
-  fs.writeFileSync(file, page.replace(commonTag, "").replace("</head>", `${head.join("")}</head>`));
+  const head = [`<meta name="common-code" content="${commonPath}">`, headTags];
+  // In the common chunk's place it follows the splash, on which it draws, and runs ahead of the deferred bundle.
+  const launchTag = `<script src="${writeLaunchScript(folder)}" fetchpriority="high"></script>`;
+  fs.writeFileSync(file, page.replace(commonTag, launchTag).replace("</head>", `${head.join("")}</head>`));
 }

@@ -1,6 +1,7 @@
 import { CalculationMethod, Coordinates, Madhab, PrayerTimes } from "adhan";
+import type { Prayer } from "@shared/prayers";
 import type { Calculation } from "@shared/schemas/calculation";
-import type { Prayer, PrayerDay } from "@shared/schemas/prayerDay";
+import type { PrayerDay } from "@shared/schemas/prayerDay";
 import { type State, STATE_FACTS } from "@shared/states";
 import { addDays, daysBetween, HOUR, MINUTE } from "@shared/time/wallClock";
 import { zoneOffsetAt } from "./zones";

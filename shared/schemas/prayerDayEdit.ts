@@ -1,5 +1,6 @@
 import { z } from "zod/v3";
-import { inOrder, type PrayerDay, prayerDay, PRAYERS } from "./prayerDay";
+import { inOrder, type PrayerDay, prayerDay } from "./prayerDay";
+import { PRAYERS } from "../prayers";
 
 /** A day's version is its six times, so an import needs no counter to make an open editor stale. */
 export const versionedDay = prayerDay.extend({ id: z.string(), version: z.string() });

@@ -1,5 +1,6 @@
-import { PRAYERS, type Prayer, type PrayerDay, type Timetable } from "../schemas/prayerDay";
-import { addDays, dateAt, instantOf, offsetAt } from "./wallClock";
+import { PRAYERS, type Prayer } from "../prayers";
+import type { PrayerDay, Timetable } from "../schemas/prayerDay";
+import { addDays, dateAt, instantOf, isFriday, offsetAt } from "./wallClock";
 
 export interface PrayerMoment {
   prayer: Prayer;
@@ -18,6 +19,10 @@ export interface NextPrayer extends PrayerMoment {
   kind: "next";
   /** When the wait began: the time before, or the day's start if that is not published. */
   since: number;
+}
+
+export function isJumuah({ prayer, day }: Pick<PrayerMoment, "prayer" | "day">): boolean {
+  return prayer === "dhuhr" && isFriday(day.date);
 }
 
 export function todayIn(timetable: Timetable, now: number): string {

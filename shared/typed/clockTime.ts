@@ -1,4 +1,4 @@
-import type { Prayer } from "../schemas/prayerDay";
+import type { Prayer } from "../prayers";
 import { plainText } from "./plainText";
 
 /** Where a time written without am or pm falls. "midday" runs from 10 am to 9 pm, and suits Friday prayers. */

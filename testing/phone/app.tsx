@@ -6,7 +6,7 @@ import type { Session } from "@shared/schemas/account";
 import type { State } from "@shared/states";
 import { App } from "@/App";
 import { useConnectivity } from "@/lib/connectivity";
-import { DEVICE_FORMAT, storeKey } from "@/lib/deviceStore";
+import { DEVICE_FORMAT, storeKey } from "@/lib/deviceFormat";
 import { writeToken } from "@/platform/tokenStorage";
 import { queryClient } from "@/queries/client";
 import { useSession } from "@/stores/session";

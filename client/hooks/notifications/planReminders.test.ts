@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { PRAYERS, type Timetable } from "@shared/schemas/prayerDay";
+import { PRAYERS } from "@shared/prayers";
+import type { Timetable } from "@shared/schemas/prayerDay";
 import { DAY } from "@shared/time/wallClock";
 import { prayerDays } from "@testing/factories";
 import { planReminders } from "./planReminders";

@@ -1,4 +1,5 @@
-import { type Prayer, PRAYER_NAMES, type Timetable } from "@shared/schemas/prayerDay";
+import { type Prayer, PRAYER_NAMES } from "@shared/prayers";
+import type { Timetable } from "@shared/schemas/prayerDay";
 import { formatClock, zoneLabel } from "@shared/time/format";
 import { momentsOn } from "@shared/time/nextPrayer";
 import type { TimedMessage } from "@/platform/notifierTypes";

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { PRAYER_NAMES } from "@shared/schemas/prayerDay";
+import { PRAYER_NAMES } from "@shared/prayers";
 import { formatClock } from "@shared/time/format";
-import type { PrayerMoment } from "@shared/time/nextPrayer";
-import { isFriday } from "@shared/time/wallClock";
+import { isJumuah, type PrayerMoment } from "@shared/time/nextPrayer";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
@@ -21,7 +20,7 @@ export function PrayerRow({ moment: { prayer, day }, standing, onFindFriday }: P
   const reminded = useNotificationSettings(({ prayerReminders }) => prayerReminders[prayer] ?? false);
   const { name, english } = PRAYER_NAMES[prayer];
   const isNext = standing === "next";
-  const isJumuah = prayer === "dhuhr" && isFriday(day.date);
+  const jumuah = isJumuah({ prayer, day });
   const ink = isNext ? "onGreen" : standing === "past" ? "textMuted" : "text";
   const accent = isNext ? "onGreen" : "greenText";
   return (
@@ -38,7 +37,7 @@ export function PrayerRow({ moment: { prayer, day }, standing, onFindFriday }: P
               {name}
             </AppText>
             <AppText variant="detail" colour={isNext ? ink : "textMuted"}>
-              {[english, isJumuah && "Jumu'ah", isNext && "Next"].filter(Boolean).join(" · ")}
+              {[english, jumuah && "Jumu'ah", isNext && "Next"].filter(Boolean).join(" · ")}
             </AppText>
           </View>
           <AppText variant="section" colour={ink} style={styles.time}>
@@ -59,7 +58,7 @@ export function PrayerRow({ moment: { prayer, day }, standing, onFindFriday }: P
           />
         </Touchable>
       </View>
-      {isJumuah && (
+      {jumuah && (
         <Touchable role="link" onPress={onFindFriday} style={styles.link}>
           <AppText variant="label" colour={accent} style={styles.names}>
             Friday prayer times at the centres

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
+import { PRAYER_NAMES, PRAYERS } from "@shared/prayers";
 import { STATE_FACTS } from "@shared/states";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";

@@ -1,8 +1,8 @@
 import type { Request } from "express";
 import { LIMITS } from "@shared/limits";
+import { PRAYERS } from "@shared/prayers";
 import { importRoutes } from "@shared/routes/imports";
 import { CENTRE_FIELDS, IMPORT_TOO_LARGE, TIMETABLE_FIELDS } from "@shared/schemas/importPreview";
-import { PRAYERS } from "@shared/schemas/prayerDay";
 import { centres } from "../../db/schema";
 import { csvFile } from "../../http/csv";
 import { type Endpoint, endpoint } from "../../http/endpoint";

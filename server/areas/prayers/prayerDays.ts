@@ -1,8 +1,9 @@
 import { and, between, eq, sql } from "drizzle-orm";
 import { LIMITS } from "@shared/limits";
+import { PRAYERS } from "@shared/prayers";
 import { adminRoutes } from "@shared/routes/admin";
 import { contentRoutes } from "@shared/routes/content";
-import { type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
+import type { PrayerDay } from "@shared/schemas/prayerDay";
 import { dayId, dayVersion } from "@shared/schemas/prayerDayEdit";
 import { STATE_FACTS } from "@shared/states";
 import { formatFullDay } from "@shared/time/format";

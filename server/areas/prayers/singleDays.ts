@@ -1,6 +1,7 @@
 import { and, eq, gte, type SQL, sql } from "drizzle-orm";
+import { PRAYERS } from "@shared/prayers";
 import { adminRoutes } from "@shared/routes/admin";
-import { type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
+import type { PrayerDay } from "@shared/schemas/prayerDay";
 import { dayId, dayVersion, NO_DAY, type VersionedDay } from "@shared/schemas/prayerDayEdit";
 import { prayerDays } from "../../db/schema";
 import { type Endpoint, endpoint } from "../../http/endpoint";

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { z } from "zod/v3";
+import { PRAYER_NAMES, PRAYERS } from "@shared/prayers";
 import { adjustment, type Draft, type Method, METHOD_NAMES, METHODS } from "@shared/schemas/calculation";
-import { PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
 import { type State, STATES } from "@shared/states";
 import { plainText } from "@shared/typed/plainText";
 import { AppText } from "@/components/AppText";

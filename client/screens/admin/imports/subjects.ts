@@ -1,3 +1,4 @@
+import { PRAYER_NAMES, PRAYERS } from "@shared/prayers";
 import { CENTRE_KIND_NAMES } from "@shared/schemas/centre";
 import {
   CENTRE_FIELDS,
@@ -5,7 +6,7 @@ import {
   type Preview,
   TIMETABLE_FIELDS,
 } from "@shared/schemas/importPreview";
-import { PRAYER_NAMES, type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
+import type { PrayerDay } from "@shared/schemas/prayerDay";
 import { formatClock, formatFullDay } from "@shared/time/format";
 import { publishCentres, publishTimetable } from "@/queries/imports";
 

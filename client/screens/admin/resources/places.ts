@@ -1,7 +1,8 @@
 import type { z } from "zod/v3";
+import { PRAYER_NAMES, PRAYERS } from "@shared/prayers";
 import { collectionRoutes } from "@shared/routes/collections";
 import { type Centre, CENTRE_KIND_NAMES, centreInput } from "@shared/schemas/centre";
-import { PRAYER_NAMES, type PrayerDay, prayerDayInput, PRAYERS } from "@shared/schemas/prayerDay";
+import { type PrayerDay, prayerDayInput } from "@shared/schemas/prayerDay";
 import type { VersionedDay } from "@shared/schemas/prayerDayEdit";
 import { formatClock, formatFullDay } from "@shared/time/format";
 import { PRAYER_PART_OF_DAY } from "@shared/typed/clockTime";

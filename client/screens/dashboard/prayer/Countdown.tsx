@@ -1,24 +1,19 @@
 import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
-import { formatCount } from "@shared/numbers";
 import { countdownParts } from "@shared/time/format";
+import { COUNTDOWN_UNITS, spokenCountdown } from "@shared/time/prayerWords";
 import { SECOND } from "@shared/time/wallClock";
 import { AppText } from "@/components/AppText";
 import { useNow } from "@/hooks/useClock";
 import { font, themedStyles } from "@/theme";
 
-const UNITS = ["hours", "min", "sec"];
-
 function Digits({ until }: { until: number }): ReactElement {
   const styles = useStyles();
   const parts = countdownParts(until, useNow(SECOND));
-  const [hours, minutes] = parts;
-  // Without the seconds, which a screen reader would never finish saying.
-  const spoken = `${formatCount(Number(hours), "hour")} ${formatCount(Number(minutes), "minute")} to go`;
   return (
-    <View testID="countdown" accessible role="timer" aria-label={spoken} style={styles.row}>
+    <View testID="countdown" accessible role="timer" aria-label={spokenCountdown(parts)} style={styles.row}>
       {parts.map((digits, index) => (
-        <Fragment key={UNITS[index]}>
+        <Fragment key={COUNTDOWN_UNITS[index]}>
           {index > 0 && (
             <AppText variant="strong" colour="textMuted" centred style={styles.colon}>
               :
@@ -42,7 +37,7 @@ export function Countdown({ until }: { until: number }): ReactElement {
     <View>
       <Digits until={until} />
       <View aria-hidden style={[styles.row, styles.units]}>
-        {UNITS.map((unit) => (
+        {COUNTDOWN_UNITS.map((unit) => (
           <AppText key={unit} variant="caption" colour="textMuted" centred style={styles.unit}>
             {unit}
           </AppText>

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { type Prayer, PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
+import { type Prayer, PRAYER_NAMES, PRAYERS } from "@shared/prayers";
 import { formatClock } from "@shared/time/format";
-import type { NextPrayer } from "@shared/time/nextPrayer";
-import { isFriday } from "@shared/time/wallClock";
+import { isJumuah, type NextPrayer } from "@shared/time/nextPrayer";
 import { AppText } from "@/components/AppText";
 import { RADIUS, textUnits, themedStyles } from "@/theme";
 
@@ -14,7 +13,7 @@ function Time({ prayer, next }: { prayer: Prayer; next: NextPrayer }): ReactElem
   const styles = useStyles();
   const isNext = prayer === next.prayer;
   const isPast = PRAYERS.indexOf(prayer) < PRAYERS.indexOf(next.prayer);
-  const name = prayer === "dhuhr" && isFriday(next.day.date) ? "Jumu'ah" : PRAYER_NAMES[prayer].name;
+  const name = isJumuah({ prayer, day: next.day }) ? "Jumu'ah" : PRAYER_NAMES[prayer].name;
   const time = formatClock(next.day[prayer]);
   return (
     <View

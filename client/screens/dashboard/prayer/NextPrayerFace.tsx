@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import { PRAYER_NAMES } from "@shared/schemas/prayerDay";
-import { formatClock, zoneLabel } from "@shared/time/format";
 import type { NextPrayer } from "@shared/time/nextPrayer";
-import { isFriday } from "@shared/time/wallClock";
+import { nextPrayerWords } from "@shared/time/prayerWords";
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { textUnits } from "@/theme";
@@ -24,14 +22,10 @@ export function dialSize(windowWidth: number): number {
   return windowWidth < 350 ? 88 : windowWidth < 380 ? 116 : 136;
 }
 
-function describe({ prayer, day }: NextPrayer, today: string): string {
-  if (day.date !== today) return "Tomorrow";
-  return prayer === "dhuhr" && isFriday(today) ? "Jumu'ah" : PRAYER_NAMES[prayer].english;
-}
-
 export function NextPrayerFace({ next, today }: Props): ReactElement {
   const navigation = useHomeNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const { name, note, time } = nextPrayerWords(next, today);
   const dial = dialSize(width);
   const roomy = width >= ROOMY_FROM * fontScale;
   const open = (): void => navigation.navigate("Prayers");
@@ -47,13 +41,13 @@ export function NextPrayerFace({ next, today }: Props): ReactElement {
         <View style={[styles.words, roomy && styles.abreast, { flexBasis: textUnits(156 * fontScale) }]}>
           <Touchable accessibilityHint="Opens prayer times" onPress={open}>
             <View style={styles.name}>
-              <AppText variant="display">{PRAYER_NAMES[next.prayer].name}</AppText>
+              <AppText variant="display">{name}</AppText>
               <AppText variant="caption" colour="textMuted">
-                {describe(next, today)}
+                {note}
               </AppText>
             </View>
             <AppText variant="section" colour="greenText" style={styles.time}>
-              {formatClock(next.day[next.prayer])} {zoneLabel(next.offsetMinutes)}
+              {time}
             </AppText>
           </Touchable>
           <View style={{ width: textUnits(200 * fontScale), maxWidth: "100%" }}>

@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import type { Prayer } from "@shared/schemas/prayerDay";
+import type { Prayer } from "@shared/prayers";
 import { Circle, G, Path, Svg } from "@/platform/vector";
 import { SCENERY, SKIES } from "@/theme/scenery";
 

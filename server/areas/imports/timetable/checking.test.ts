@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
+import { PRAYERS } from "@shared/prayers";
 import { importRoutes } from "@shared/routes/imports";
 import { METHODS } from "@shared/schemas/calculation";
-import { PRAYERS } from "@shared/schemas/prayerDay";
 import { STATES } from "@shared/states";
 import { clockMinutes, clockText } from "@shared/typed/clockTime";
 import { csvOf, previewTimetable, timetableRows } from "@testing/imports";

@@ -1,6 +1,7 @@
+import { PRAYER_NAMES, PRAYERS } from "@shared/prayers";
 import { type Calculation, type Draft, METHOD_NAMES } from "@shared/schemas/calculation";
 import type { TimetablePreview } from "@shared/schemas/importPreview";
-import { orderProblems, PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
+import { orderProblems } from "@shared/schemas/prayerDay";
 import { type State, STATE_FACTS, STATES } from "@shared/states";
 import { formatFullDay } from "@shared/time/format";
 import type { Db } from "../../../db/database";

@@ -1,5 +1,5 @@
+import { type Prayer, PRAYERS } from "@shared/prayers";
 import { TIMETABLE_FIELDS, type TimetableField } from "@shared/schemas/importPreview";
-import { type Prayer, PRAYERS } from "@shared/schemas/prayerDay";
 import { clockMinutes, PRAYER_PART_OF_DAY, readClockTime } from "@shared/typed/clockTime";
 import { readWeekday } from "@shared/typed/date";
 import { headingWords, type Match, type TableKind } from "../sheets/columns";

@@ -1,7 +1,8 @@
 import { LIMITS } from "@shared/limits";
 import { formatCount, formatNumber } from "@shared/numbers";
+import { PRAYER_NAMES, PRAYERS } from "@shared/prayers";
 import type { Findings, TimetableChoices, TimetablePreview } from "@shared/schemas/importPreview";
-import { orderProblems, PRAYER_NAMES, type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
+import { orderProblems, type PrayerDay } from "@shared/schemas/prayerDay";
 import type { State } from "@shared/states";
 import { formatFullDay } from "@shared/time/format";
 import { addDays, DAY } from "@shared/time/wallClock";

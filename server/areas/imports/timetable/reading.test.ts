@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { PRAYERS } from "@shared/schemas/prayerDay";
+import { PRAYERS } from "@shared/prayers";
 import { STATES } from "@shared/states";
 import { addDays, calendarDay } from "@shared/time/wallClock";
 import {

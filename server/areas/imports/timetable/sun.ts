@@ -1,5 +1,6 @@
 import { formatCount } from "@shared/numbers";
-import { type Prayer, PRAYER_NAMES, type PrayerDay, PRAYERS } from "@shared/schemas/prayerDay";
+import { type Prayer, PRAYER_NAMES, PRAYERS } from "@shared/prayers";
+import type { PrayerDay } from "@shared/schemas/prayerDay";
 import { type State, STATE_FACTS } from "@shared/states";
 import { formatFullDay } from "@shared/time/format";
 import { DAY } from "@shared/time/wallClock";

@@ -1,4 +1,5 @@
-import { orderProblems, type Prayer, PRAYER_NAMES, PRAYERS } from "@shared/schemas/prayerDay";
+import { type Prayer, PRAYER_NAMES, PRAYERS } from "@shared/prayers";
+import { orderProblems } from "@shared/schemas/prayerDay";
 import { clockText, PRAYER_PART_OF_DAY, readClockTime } from "@shared/typed/clockTime";
 import { cellProblem } from "../sheets/sheet";
 
