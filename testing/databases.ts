@@ -4,7 +4,7 @@ import pg from "pg";
 /** With this set, the server's tests run on PostgreSQL, each server in a database of its own. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function onPostgres(statement: string) {
+export async function onPostgres(statement: string) {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());

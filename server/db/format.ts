@@ -1,5 +1,5 @@
 import { fileURLToPath } from "node:url";
-import { sql } from "drizzle-orm";
+import { DrizzleQueryError, sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import { OperatorError } from "../operatorError";
 import { type Db, LOCKS, only, rowsOf } from "./database";
@@ -35,8 +35,15 @@ export async function migrate(tx: Db, target = CURRENT_FORMAT): Promise<void> {
   const format = await lockFormat(tx);
   refuseIfNewer("The database", format);
   if (format >= target) return;
-  if (format === 0) await tx.execute(sql`create table data_format as select 0 as format`);
-  for (const migration of migrations.slice(format, target))
-    for (const statement of migration.sql) await tx.execute(sql.raw(statement));
-  await tx.execute(sql`update data_format set format = ${target}`);
+  try {
+    if (format === 0) await tx.execute(sql`create table data_format as select 0 as format`);
+    for (const migration of migrations.slice(format, target))
+      for (const statement of migration.sql) await tx.execute(sql.raw(statement));
+    await tx.execute(sql`update data_format set format = ${target}`);
+  } catch (error) {
+    if (!(error instanceof DrizzleQueryError)) throw error;
+    throw new OperatorError(
+      `The database could not be set up: ${error.cause?.message}. Its user must own it, and PostgreSQL must have the pg_trgm extension. Nothing has been changed.`,
+    );
+  }
 }

@@ -1,4 +1,4 @@
-import { asc, desc, ilike, or, type SQL, sql } from "drizzle-orm";
+import { asc, desc, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod/v3";
 import { LIMITS } from "@shared/limits";
@@ -63,11 +63,4 @@ export function newestFirst(table: { id: PgColumn; createdAt: PgColumn }): Order
 
 export function wholeList<T>(items: T[]): Page<T> {
   return { items, nextCursor: null };
-}
-
-/** Rows in which any of the columns holds the words, taken literally. */
-export function containing(columns: PgColumn[], words: string | undefined): SQL | undefined {
-  if (!words) return undefined;
-  const pattern = `%${words.replace(/[\\%_]/g, "\\$&")}%`;
-  return or(...columns.map((column) => ilike(column, pattern)));
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { createApiClient } from "@shared/apiClient";
@@ -7,7 +8,7 @@ import { collectionRoutes } from "@shared/routes/collections";
 import { contentRoutes } from "@shared/routes/content";
 import { memberRoutes } from "@shared/routes/member";
 import { connect } from "@testing/backend";
-import { emptyDatabase } from "@testing/databases";
+import { emptyDatabase, onPostgres } from "@testing/databases";
 import { faultyNetwork } from "@testing/faultyNetwork";
 import { ENGINE, installationsForTests } from "@testing/installations";
 import { upload } from "@testing/sampleCalls";
@@ -113,6 +114,20 @@ describe.runIf(ENGINE === "postgres")("several processes on one PostgreSQL", () 
     });
     await expect.poll(() => guest(contentRoutes.health), SOON).toEqual({ status: "ok" });
     expect((await edit()).version).toBe(2);
+  });
+
+  test("an owner who is no superuser can set the database up, and any other user is told why not", async () => {
+    const { start, settings } = await install();
+    const url = Object.assign(new URL(settings.DATABASE_URL), {
+      username: `user_${randomUUID().slice(0, 8)}`,
+    });
+    await onPostgres(`create role ${url.username} login password '${url.password}'`);
+    await expect(start({ DATABASE_URL: url.href })).rejects.toThrow(
+      /^The database could not be set up: permission denied .* Its user must own it.*\n$/,
+    );
+    await onPostgres(`alter database ${url.pathname.slice(1)} owner to ${url.username}`);
+    const { admin } = await start({ DATABASE_URL: url.href });
+    expect((await admin(adminRoutes.people, { query: { q: "admin" } })).items).toHaveLength(1);
   });
 
   test("a database that is not there is named at start", async () => {

@@ -21,6 +21,7 @@ import { EVENT_TYPES, NOTICE_KINDS, REGISTRATION_STATUSES } from "@shared/schema
 import { RECIPIENT_TYPES, SENT_STATUSES } from "@shared/schemas/letter";
 import { PLEDGE_IDS } from "@shared/schemas/organisation";
 import { STATES, ZONES } from "@shared/states";
+import { type SearchedTable, searchedText } from "./searchedText";
 
 const id = () => uuid().primaryKey().defaultRandom();
 const state = () => text({ enum: STATES }).notNull();
@@ -33,6 +34,8 @@ const owner = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: "cascade" });
+const trigrams = (table: SearchedTable) =>
+  index(`${table}_search`).using("gin", sql`${searchedText(table)} gin_trgm_ops`);
 
 export const users = pgTable(
   "users",
@@ -47,6 +50,7 @@ export const users = pgTable(
   },
   (t) => [
     index("users_by_name").on(t.displayName, t.id),
+    trigrams("users"),
     index("users_admins")
       .on(t.id)
       .where(sql`role = 'admin'`),
@@ -98,6 +102,7 @@ export const events = pgTable(
   (t) => [
     index("events_by_start").on(t.startsAt, t.id),
     index("events_by_length").on(sql`(ends_at - starts_at)`),
+    trigrams("events"),
     index("events_featured")
       .on(t.startsAt, t.id)
       .where(sql`featured`),
@@ -172,7 +177,7 @@ export const centres = pgTable(
     phone: text(),
     version: version(),
   },
-  (t) => [index("centres_by_name").on(t.name, t.id)],
+  (t) => [index("centres_by_name").on(t.name, t.id), trigrams("centres")],
 );
 
 export const news = pgTable(
@@ -189,6 +194,7 @@ export const news = pgTable(
   },
   (t) => [
     index("news_by_date").on(t.publishedAt, t.id),
+    trigrams("news"),
     index("news_featured")
       .on(t.publishedAt, t.id)
       .where(sql`featured`),
@@ -206,7 +212,7 @@ export const podcasts = pgTable(
     publishedAt: now(),
     version: version(),
   },
-  (t) => [index("podcasts_by_date").on(t.publishedAt, t.id)],
+  (t) => [index("podcasts_by_date").on(t.publishedAt, t.id), trigrams("podcasts")],
 );
 
 export const magazines = pgTable(
@@ -219,19 +225,23 @@ export const magazines = pgTable(
     publishedAt: now(),
     version: version(),
   },
-  (t) => [index("magazines_by_date").on(t.publishedAt, t.id)],
+  (t) => [index("magazines_by_date").on(t.publishedAt, t.id), trigrams("magazines")],
 );
 
-export const officers = pgTable("officers", {
-  id: id(),
-  officeTitle: text().notNull(),
-  holderName: text().notNull(),
-  // An entry without a place goes last.
-  order: integer()
-    .notNull()
-    .$defaultFn(() => sql`(select coalesce(max("order"), 0) + 1 from officers)`),
-  version: version(),
-});
+export const officers = pgTable(
+  "officers",
+  {
+    id: id(),
+    officeTitle: text().notNull(),
+    holderName: text().notNull(),
+    // An entry without a place goes last.
+    order: integer()
+      .notNull()
+      .$defaultFn(() => sql`(select coalesce(max("order"), 0) + 1 from officers)`),
+    version: version(),
+  },
+  () => [trigrams("officers")],
+);
 
 export const letters = pgTable(
   "letters",

@@ -1,16 +1,17 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
-import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import type { z } from "zod/v3";
 import type { CollectionRoutes } from "@shared/routes/collections";
 import type { Route } from "@shared/routes/route";
 import type { byId, Page } from "@shared/schemas/common";
 import { type Db, only } from "../db/database";
-import { containing, type Ordering, readPage } from "../db/paging";
+import { type Ordering, readPage } from "../db/paging";
+import { containing, type Searchable } from "../db/search";
 import { type Endpoint, endpoint } from "./endpoint";
 import { editConflict, found } from "./errors";
 import type { CachePolicy, Topic } from "./readCache";
 
-type ContentTable = PgTable & { id: PgColumn; version: PgColumn };
+type ContentTable = Searchable & { version: PgColumn };
 type Row<T extends ContentTable> = T["$inferSelect"] & { id: string; version: number };
 
 /** One kind of content. Its public reads and its admin routes are all made from this. */
@@ -21,7 +22,6 @@ export interface Collection<T extends ContentTable, Input extends z.ZodTypeAny, 
   ordering: Ordering<Row<T>>;
   /** The admin list's order, where it differs. */
   adminOrdering?: Ordering<Row<T>>;
-  searched: PgColumn[];
   /** Which rows the public may see. */
   visible?(): SQL;
   toRow(input: Omit<z.output<Input>, "version">): T["$inferInsert"];
@@ -55,17 +55,17 @@ export function collection<T extends ContentTable, Input extends z.ZodTypeAny, I
   async function list(
     db: Db,
     order: Ordering<Row<T>>,
-    query: { cursor?: string; limit: number },
+    query: { cursor?: string; limit: number; q?: string },
     where?: SQL,
   ): Promise<Page<z.input<Item>>> {
-    const page = await readPage(order, query, ({ after, orderBy, limit }) =>
+    const page = await readPage(order, query, (clauses) =>
       rows(
         db
           .select()
           .from(table)
-          .where(and(where, after))
-          .orderBy(...orderBy)
-          .limit(limit),
+          .where(and(where, containing(table, query.q, clauses)))
+          .orderBy(...clauses.orderBy)
+          .limit(clauses.limit),
       ),
     );
     return { ...page, items: page.items.map(present) };
@@ -93,9 +93,7 @@ export function collection<T extends ContentTable, Input extends z.ZodTypeAny, I
     publicPage: (db, query, where) => list(db, ordering, query, and(where, visible?.())),
     endpoints: (publicItem) => [
       endpoint(publicItem, { cache }, ({ db, params }) => get(db, params.id, visible?.())),
-      endpoint(routes.list, {}, ({ db, query }) =>
-        list(db, definition.adminOrdering ?? ordering, query, containing(definition.searched, query.q)),
-      ),
+      endpoint(routes.list, {}, ({ db, query }) => list(db, definition.adminOrdering ?? ordering, query)),
       endpoint(routes.get, {}, ({ db, params }) => get(db, params.id)),
       endpoint(routes.create, { changes }, async ({ db, body }) =>
         present(

@@ -1,7 +1,8 @@
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { adminRoutes } from "@shared/routes/admin";
-import { containing, type Ordering, readPage } from "../../db/paging";
+import { type Ordering, readPage } from "../../db/paging";
 import { users } from "../../db/schema";
+import { containing } from "../../db/search";
 import { type Endpoint, endpoint } from "../../http/endpoint";
 import { found } from "../../http/errors";
 import { refuseIfLastAdmin } from "../../services/admins";
@@ -16,13 +17,13 @@ const byName: Ordering<UserRow> = {
 
 export const peopleEndpoints: Endpoint[] = [
   endpoint(adminRoutes.people, {}, ({ db, query }) =>
-    readPage(byName, query, ({ after, orderBy, limit }) =>
+    readPage(byName, query, (page) =>
       db
         .select()
         .from(users)
-        .where(and(containing([users.displayName, users.email], query.q), after))
-        .orderBy(...orderBy)
-        .limit(limit),
+        .where(containing(users, query.q, page))
+        .orderBy(...page.orderBy)
+        .limit(page.limit),
     ),
   ),
 

@@ -10,7 +10,6 @@ const centreCollection = collection({
   table: centres,
   routes: collectionRoutes.centres,
   ordering: { table: centres, column: centres.name, valueOf: (centre) => centre.name },
-  searched: [centres.name, centres.suburb, centres.state, centres.addressText],
   toRow: (input) => input,
   present: (row) => row,
 });

@@ -33,7 +33,6 @@ const eventCollection = collection({
   routes: collectionRoutes.events,
   ordering: soonestFirst,
   adminOrdering: { ...soonestFirst, descending: true },
-  searched: [events.title, events.venueName],
   toRow(input) {
     const timezone = input.timezone ?? STATE_FACTS[input.state].zone;
     const startsAt = readTime("startsAt", input.startsAt, timezone);

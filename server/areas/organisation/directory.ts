@@ -12,7 +12,6 @@ const directory = collection({
   table: officers,
   routes: collectionRoutes.officers,
   ordering: { table: officers, column: officers.order, valueOf: (officer) => officer.order },
-  searched: [officers.officeTitle, officers.holderName],
   toRow: (input) => input,
   present: (row) => row,
 });
