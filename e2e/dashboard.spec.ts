@@ -35,7 +35,7 @@ test("acceptance check 12: a new install is empty until an admin publishes, and 
   await expect(page.getByTestId("upcoming-events")).toContainText("No upcoming events");
   await expect(page.getByTestId("featured")).toContainText("Nothing featured yet");
   await expect(page.getByTestId("popular-updates")).toContainText("No updates yet");
-  await expect(page.getByTestId("countdown")).toHaveCount(0);
+  await expect(page.getByTestId("next-prayer").getByTestId("countdown")).toHaveCount(0);
 
   await backend.publish.prayerDays(prayerDays("VIC", 20));
   await backend.publish.centre();
@@ -43,7 +43,7 @@ test("acceptance check 12: a new install is empty until an admin publishes, and 
   const older = await backend.publish.news({ title: "Camp report", publishedAt: fromNow(-2.5 * DAY) });
   await backend.publish.news({ title: "New hall" });
   await button(page, "Refresh").click();
-  const countdown = page.getByTestId("countdown");
+  const countdown = page.getByTestId("next-prayer").getByTestId("countdown");
   await expect(countdown).toHaveText(/^\d\d:\d\d:\d\d$/);
   await expect(countdown).not.toHaveText((await countdown.textContent())!);
   await expect(page.getByTestId("upcoming-events")).toContainText(/Annual rally.*Rally.*3 places left/);
@@ -208,7 +208,7 @@ test("a tick renders only the countdown and the ring, and nothing ticks while hi
 
   await page.clock.setFixedTime("2026-03-03T13:10:00+11:00");
   await page.getByRole("tab", { name: "Home" }).click();
-  await expect(page.getByTestId("countdown")).toHaveText("03:37:00");
+  await expect(page.getByTestId("next-prayer").getByTestId("countdown")).toHaveText("03:37:00");
 });
 
 test.describe("on a touch screen", () => {
@@ -302,7 +302,7 @@ test("each part fails and retries alone, and nothing jumps as parts arrive", asy
   });
   arrive();
   await expect(page.getByTestId("featured")).toContainText("Only event");
-  const countdown = page.getByTestId("countdown");
+  const countdown = page.getByTestId("next-prayer").getByTestId("countdown");
   await expect(countdown).not.toHaveText((await countdown.textContent())!);
   expect(await page.evaluate("shifts.reduce((sum, shift) => sum + shift, 0)")).toBeLessThan(0.02);
 
@@ -342,7 +342,7 @@ test("it holds at 320 px and 200% text, with very long titles", async ({ page, o
   await page.clock.setFixedTime("2026-03-06T19:00:00+08:00");
   await open("/", { session, stores: { settings: { homeState: "NSW", visitingState: "WA" } } });
   await expect(page.getByTestId("featured-track")).toBeAttached();
-  await expect(page.getByTestId("countdown")).toBeVisible();
+  await expect(page.getByTestId("next-prayer").getByTestId("countdown")).toBeVisible();
 
   for (const [width, fontSize] of [
     [1280, "100%"],

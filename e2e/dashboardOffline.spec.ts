@@ -42,7 +42,7 @@ async function publishAll(backend: Backend) {
 }
 
 async function expectWholeDashboard(page: Page) {
-  await expect(page.getByTestId("countdown")).toHaveText(/^\d\d:\d\d:\d\d$/);
+  await expect(page.getByTestId("next-prayer").getByTestId("countdown")).toHaveText(/^\d\d:\d\d:\d\d$/);
   await expect(page.getByTestId("upcoming-events")).toContainText(/Annual rally.*Registered/);
   await expect(page.getByTestId("featured-track")).toContainText(/Annual rally.*Camp report/);
   await expect(page.getByTestId("popular-updates")).toContainText("Camp report");
@@ -92,7 +92,7 @@ test("with the network off, the app starts with everything that it showed, and 3
   await page.clock.setSystemTime(Date.now() + 40 * DAY);
   await expect(page.getByTestId("next-prayer")).toContainText("Times not saved on this device");
   await context.setOffline(false);
-  await expect(page.getByTestId("countdown")).toBeVisible();
+  await expect(page.getByTestId("next-prayer").getByTestId("countdown")).toBeVisible();
   await expect(page.getByText(/^Offline/)).toHaveCount(0);
 });
 
