@@ -277,7 +277,7 @@ test.describe("on a touch screen", () => {
   });
 });
 
-test("each part fails and retries alone, and nothing jumps as parts arrive", async ({
+test("each part fails and retries alone, and nothing jumps as parts arrive or reception goes", async ({
   page,
   open,
   backend,
@@ -304,6 +304,10 @@ test("each part fails and retries alone, and nothing jumps as parts arrive", asy
   await expect(page.getByTestId("featured")).toContainText("Only event");
   const countdown = page.getByTestId("next-prayer").getByTestId("countdown");
   await expect(countdown).not.toHaveText((await countdown.textContent())!);
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline · updated/)).toBeInViewport({ ratio: 1 });
+  await page.context().setOffline(false);
+  await expect(page.getByText(/^Offline/)).toHaveCount(0);
   expect(await page.evaluate("shifts.reduce((sum, shift) => sum + shift, 0)")).toBeLessThan(0.02);
 
   // From here on, no code arrives beyond the first download.

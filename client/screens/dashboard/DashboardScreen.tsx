@@ -83,8 +83,6 @@ export function DashboardScreen(): ReactElement {
         }
       >
         <Greeting timetable={timetable.data} refreshing={refreshing} onRefresh={refresh}>
-          <OfflineBanner updatedAt={oldest} />
-          <InlineMessage text={refused ? "Couldn't refresh just now, so this may be out of date." : null} />
           <StateStrip />
           <Travelling />
         </Greeting>
@@ -95,6 +93,12 @@ export function DashboardScreen(): ReactElement {
           {painted && (isAdmin ? <AdminNotes>{sections}</AdminNotes> : sections)}
         </View>
       </ScrollView>
+      {(offline || refused) && (
+        <View style={styles.foot}>
+          <OfflineBanner updatedAt={oldest} />
+          <InlineMessage text={refused ? "Couldn't refresh just now, so this may be out of date." : null} />
+        </View>
+      )}
     </View>
   );
 }
@@ -112,4 +116,6 @@ const useStyles = themedStyles((colours) => ({
   },
   page: { flexGrow: 1, backgroundColor: colours.page },
   column: { ...columnStyle(), marginTop: -OVERLAP, paddingTop: 0, paddingBottom: GUTTER * 1.5 },
+  // Below the page and not in it, so that nothing moves under a thumb as reception comes and goes.
+  foot: { ...columnStyle(), paddingVertical: 6 },
 }));

@@ -27,7 +27,7 @@ interface Props {
   timetable: Timetable | undefined;
   refreshing: boolean;
   onRefresh(): void;
-  /** Messages, between the dates and the prayer card. */
+  /** What goes between the dates and the prayer card. */
   children: ReactNode;
 }
 
