@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import { prayerDays } from "@testing/factories";
 import { expect, test } from "./support/test";
 
@@ -26,6 +26,9 @@ const received = (page: Page) =>
   );
 const bytesIn = (entries: { encodedBodySize: number }[]) =>
   entries.reduce((sum, entry) => sum + entry.encodedBodySize, 0);
+
+const storedTimetable = (page: Page) =>
+  page.evaluate(() => localStorage.getItem('cache:1:["kept","timetable","NSW"]'));
 
 const forgetReplies = (page: Page) =>
   page.addInitScript(() => {
@@ -90,14 +93,16 @@ test("the splash reads as the dashboard does, in the same place and colours, wit
     );
     return Promise.all(parts);
   };
-  for (const [width, appearance] of [
+  for (const [width, appearance, homeState = "NSW"] of [
     [320, "light"],
     [360, "dark"],
     [390, "auto"],
+    [390, "light", "VIC"],
     [1280, "dark"],
   ] as const) {
     await page.setViewportSize({ width, height: 700 });
-    await open("/", { stores: { settings: { homeState: "NSW", appearance } } });
+    const visitingState = homeState === "NSW" ? null : "NSW";
+    await open("/", { stores: { settings: { homeState, visitingState, appearance } } });
     await expect(onDashboard(page)).toBeVisible();
     const dashboard = await look("[data-testid=next-prayer]");
 
@@ -144,8 +149,7 @@ test("the splash replaces a timetable that has run out, and stores nothing that 
   await page.clock.setFixedTime("2027-03-01T12:00:00+11:00");
   await open("/");
   await expect(onDashboard(page)).toBeVisible();
-  const stored = () => page.evaluate(() => localStorage.getItem('cache:1:["kept","timetable","NSW"]'));
-  const march = await stored();
+  const march = await storedTimetable(page);
   expect(march).toContain("2027-03-31");
 
   for (const foreign of [{ body: "<h1>Log in to the Wi-Fi</h1>" }, { json: { captive: true } }]) {
@@ -153,7 +157,7 @@ test("the splash replaces a timetable that has run out, and stores nothing that 
     await page.clock.setFixedTime("2027-05-05T12:00:00+10:00");
     await page.reload();
     await expect(page.getByTestId("next-prayer")).toContainText("Times not saved on this device");
-    expect(await stored()).toBe(march);
+    expect(await storedTimetable(page)).toBe(march);
   }
   await page.goto("/api/health");
   await page.unrouteAll();
@@ -172,4 +176,40 @@ test("a link to another screen shows no countdown on the way", async ({ page, ba
   await expect(onSplash(page)).toHaveCount(0);
   release();
   await expect(page.getByText("No upcoming events")).toBeVisible();
+});
+
+test("a reply that comes after the app has started does not replace the app's own", async ({
+  page,
+  backend,
+  open,
+}) => {
+  await backend.publish.prayerDays(prayerDays("NSW"));
+  let held: Route | undefined;
+  await page.route(/\/api\/prayer-days/, (route) => void (held = route), { times: 1 });
+  await open("/");
+  await expect(onDashboard(page)).toBeVisible();
+  const current = await storedTimetable(page);
+  await held!.fulfill({ json: JSON.parse(current!.replaceAll("04:12", "03:33")).data });
+  await (await held!.request().response())!.finished();
+  await expect(onDashboard(page)).not.toHaveText((await onDashboard(page).textContent())!);
+  expect(await storedTimetable(page)).not.toContain("03:33");
+});
+
+test("if the app's code does not come, the countdown stays, with Retry", async ({
+  page,
+  context,
+  backend,
+  open,
+}) => {
+  await backend.publish.prayerDays(prayerDays("NSW"));
+  const retry = page.getByRole("button", { name: "Retry" });
+  const networkReturns = () => context.setOffline(true).then(() => context.setOffline(false));
+  for (const recover of [() => retry.click(), networkReturns]) {
+    await page.route(APP_CODE, (route) => route.abort(), { times: 1 });
+    await open("/");
+    await expect(page.getByRole("alert")).toContainText("The app could not finish loading.");
+    await expect(onSplash(page)).toBeVisible();
+    await recover();
+    await expect(onDashboard(page)).toBeVisible();
+  }
 });

@@ -27,8 +27,32 @@
         position: fixed;
         inset: 0;
         display: flex;
-        color: white;
         background: #1b4332;
+      }
+      .splash-note {
+        position: absolute;
+        inset: auto 0 0;
+        display: flex;
+        align-items: center;
+        justify-content: center;
+        gap: 16px;
+        padding: 16px 16px calc(16px + env(safe-area-inset-bottom));
+        font:
+          0.9375rem/1.5 Cairo,
+          system-ui,
+          sans-serif;
+        color: white;
+        background: #0d2818;
+      }
+      .splash-note button {
+        min-height: 44px;
+        padding: 0 20px;
+        border: 0;
+        border-radius: 14px;
+        font: inherit;
+        font-weight: 700;
+        color: #0d2818;
+        background: #d4af37;
       }
       :focus-visible {
         outline: 2px solid #b08d1e;
@@ -46,7 +70,7 @@
     <div id="root"></div>
     <!-- The app removes this as it draws its first screen. -->
     <div id="splash">
-      <noscript>Youth Companion needs JavaScript.</noscript>
+      <noscript><div class="splash-note">Youth Companion needs JavaScript.</div></noscript>
       <svg
         role="img"
         aria-label="Loading Youth Companion"

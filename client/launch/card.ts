@@ -3,19 +3,10 @@ import { countdownParts } from "@shared/time/format";
 import { type NextPrayer, nextPrayer, todayIn } from "@shared/time/nextPrayer";
 import { COUNTDOWN_UNITS, nextPrayerWords, spokenCountdown } from "@shared/time/prayerWords";
 import { SECOND } from "@shared/time/wallClock";
-import type { Appearance } from "@/stores/settings";
+import type { Settings } from "@/stores/settings";
 import { PALETTES } from "@/theme/colours";
+import { block, element } from "./elements";
 import { launchStyles } from "./styles";
-
-function element(tag: string, attributes: Record<string, string>, ...children: (Node | string)[]): Element {
-  const made = document.createElement(tag);
-  for (const [name, value] of Object.entries(attributes)) made.setAttribute(name, value);
-  made.append(...children);
-  return made;
-}
-
-const block = (name: string, ...children: (Node | string)[]): Element =>
-  element("div", { class: name }, ...children);
 
 function words(timetable: Timetable, next: NextPrayer, now: number): Element[] {
   const { name, note, time } = nextPrayerWords(next, todayIn(timetable, now));
@@ -32,13 +23,15 @@ function words(timetable: Timetable, next: NextPrayer, now: number): Element[] {
 }
 
 /** Draws a live countdown on the page's splash, until the app removes that. With no next prayer it draws nothing. */
-export function showNextPrayer(timetable: Timetable, appearance: Appearance = "auto"): void {
-  const splash = document.getElementById("splash");
-  if (!splash) return;
+export function showNextPrayer(
+  splash: Element,
+  timetable: Timetable,
+  { appearance = "auto", visitingState }: Partial<Settings>,
+): void {
   const deviceScheme = matchMedia("(prefers-color-scheme: dark)").matches ? "dark" : "light";
   const face = block("words");
   const page = block(
-    "page",
+    visitingState ? "page travelling" : "page",
     element("style", {}, launchStyles(PALETTES[appearance === "auto" ? deviceScheme : appearance])),
     block("header", ...Array.from(splash.querySelectorAll("svg"), (emblem) => emblem.cloneNode(true))),
     block("card", block("eyebrow", `Next prayer · ${timetable.state}`), block("top", face, block("dial"))),
@@ -47,10 +40,10 @@ export function showNextPrayer(timetable: Timetable, appearance: Appearance = "a
   function tick(): void {
     const now = Date.now();
     const next = nextPrayer(timetable, now);
-    if (!splash?.isConnected || next.kind !== "next") return page.remove();
+    if (!splash.isConnected || next.kind !== "next") return page.remove();
     face.replaceChildren(...words(timetable, next, now));
     setTimeout(tick, SECOND - (now % SECOND));
   }
-  splash.append(page);
+  splash.prepend(page);
   tick();
 }

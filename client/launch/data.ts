@@ -23,17 +23,20 @@ export function storedSettings(): Partial<Settings> {
   return stored?.version === DEVICE_FORMAT ? stored.state : {};
 }
 
-export function storedTimetable(state: State): Timetable | undefined {
-  const timetable = read<StoredReply<Timetable>>(replyKey(state))?.data;
-  return timetable && reachesToday(timetable) ? timetable : undefined;
+export function storedTimetable(state: State): StoredReply<Timetable> | undefined {
+  const stored = read<StoredReply<Timetable>>(replyKey(state));
+  return stored && reachesToday(stored.data) ? stored : undefined;
 }
 
-/** Stores it as the app would, so that the app's first frame has it too. */
-export async function fetchTimetable(state: State): Promise<Timetable> {
+export async function fetchTimetable(state: State): Promise<StoredReply<Timetable>> {
   const updatedAt = Date.now();
   const reply = await fetch(`/api/prayer-days?${new URLSearchParams({ state, ...offlineRange(updatedAt) })}`);
   const data = (await reply.json()) as Timetable;
   if (!reply.ok || !reachesToday(data)) throw new Error("The reply is not a timetable for today");
-  localStorage.setItem(replyKey(state), JSON.stringify({ updatedAt, data } satisfies StoredReply));
-  return data;
+  return { updatedAt, data };
+}
+
+/** As the app would, so that its first frame has the timetable too. */
+export function storeTimetable(state: State, reply: StoredReply<Timetable>): void {
+  localStorage.setItem(replyKey(state), JSON.stringify(reply));
 }

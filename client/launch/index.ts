@@ -2,25 +2,37 @@
 // Whatever it imports delays that, so it takes only pure rules and constants: no React, zod or store.
 import { commonCodeUrl } from "@/platform/commonCode.web";
 import { showNextPrayer } from "./card";
-import { fetchTimetable, storedSettings, storedTimetable } from "./data";
+import { fetchTimetable, storedSettings, storedTimetable, storeTimetable } from "./data";
+import { offerRetryOnFailure } from "./retry";
 
 function preload(link: Partial<HTMLLinkElement>): void {
   document.head.append(Object.assign(document.createElement("link"), { rel: "preload", ...link }));
 }
 
-async function launch(): Promise<void> {
-  const onDashboard = location.pathname === "/";
-  if (!onDashboard) preload({ as: "script", href: commonCodeUrl() });
-  const { homeState, visitingState, appearance } = storedSettings();
-  const state = visitingState ?? homeState;
-  if (!state) return;
-  const timetable = storedTimetable(state) ?? (await fetchTimetable(state));
-  if (!onDashboard) return;
-  showNextPrayer(timetable, appearance);
+function preloadDashboard(): void {
   // Under the service worker the app starts from the device, and asks for these itself almost as soon.
-  if (navigator.serviceWorker?.controller || !document.getElementById("splash")) return;
+  if (navigator.serviceWorker?.controller) return;
   for (const href of ["/api/organisation", "/api/dashboard"]) preload({ as: "fetch", crossOrigin: "", href });
 }
 
+async function launch(splash: Element): Promise<void> {
+  offerRetryOnFailure(splash);
+  const onDashboard = location.pathname === "/";
+  if (!onDashboard) preload({ as: "script", href: commonCodeUrl() });
+
+  const settings = storedSettings();
+  const state = settings.visitingState ?? settings.homeState;
+  if (!state) return;
+  const stored = storedTimetable(state);
+  const reply = stored ?? (await fetchTimetable(state));
+  // The app has started meanwhile, and may hold a newer reply.
+  if (!splash.isConnected) return;
+  if (onDashboard) {
+    showNextPrayer(splash, reply.data, settings);
+    preloadDashboard();
+  }
+  if (!stored) storeTimetable(state, reply);
+}
+
 // The app reads the same data for itself, and says what is wrong with it.
-launch().catch(() => undefined);
+launch(document.getElementById("splash") as Element).catch(() => undefined);

@@ -4,11 +4,12 @@ import { GUTTER, RADIUS, WIDTHS } from "@/theme/layout";
 /** Puts the words and digits where the dashboard will, so that they hold still. A browser test compares the two. */
 export function launchStyles(colours: Colours): string {
   return `
-    #splash > svg { visibility: hidden }
+    .page ~ svg { visibility: hidden }
     .page { position: absolute; inset: 0; background: ${colours.page}; color: ${colours.text};
       font: 700 0.75rem/1.5 Cairo, system-ui, sans-serif; font-variant-numeric: tabular-nums }
     .header { display: flex; height: calc(4.5rem + 66px); padding-bottom: 56px; background: ${colours.header};
       border-radius: 0 0 ${RADIUS.header}px ${RADIUS.header}px }
+    .travelling .header { border-top: calc(1.25rem + 50px) solid ${colours.header} }
     .card { width: calc(100% - ${4 * GUTTER}px); max-width: ${WIDTHS.column - 4 * GUTTER}px; min-height: 13.875rem;
       margin: -56px auto 0; padding: 12px ${GUTTER}px 8px; border-radius: 22px; background: ${colours.card} }
     .eyebrow { color: ${colours.goldText}; letter-spacing: 1px; text-transform: uppercase }
