@@ -69,6 +69,33 @@ test("the arrows pass missing days and the offline window, and Friday leads to t
   await expect(page).toHaveURL(/\/centres/);
 });
 
+test("a traveller's Friday link lists the centres of the state visited, until they are back", async ({
+  page,
+  backend,
+  open,
+}) => {
+  for (const state of ["NSW", "WA"] as const)
+    await backend.publish.prayerDays(prayerDays(state, 2, "2027-01-07"));
+  await backend.publish.centre({ name: "Home Mosque", fridayTime: "13:15" });
+  await backend.publish.centre({
+    name: "Away Mosque",
+    fridayTime: "13:00",
+    state: "WA",
+    lat: -31.95,
+    lng: 115.86,
+  });
+  await page.clock.setFixedTime("2027-01-08T12:00+11:00");
+  await open("/prayers", { stores: { settings: { homeState: "NSW", visitingState: "WA" } } });
+  const fridayLink = page.getByRole("link", { name: "Friday prayer times at the centres" });
+  await fridayLink.click();
+  await expect(page.getByTestId("centre-row")).toHaveText([/Away Mosque/]);
+
+  await page.getByRole("tab", { name: "Prayers" }).click();
+  await press(page, "Back to NSW");
+  await fridayLink.click();
+  await expect(page.getByTestId("centre-row")).toHaveText([/Home Mosque/]);
+});
+
 test("in a browser a reminder fires while the app is open, but not one slept through", async ({
   page,
   backend,

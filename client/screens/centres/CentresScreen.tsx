@@ -15,7 +15,7 @@ import { hasMap } from "@/platform/maps";
 import { useCentres } from "@/queries/centres";
 import { usePlaces } from "@/stores/places";
 import { recentFix } from "@/stores/position";
-import { chooseLocation, choosePlace, useBasis } from "./basis";
+import { chooseLocation, choosePlace, chooseStateInUse, useBasis } from "./basis";
 import { CentreList } from "./components/CentreList";
 import { ChipRow } from "./components/ChipRow";
 import { FinderLayout } from "./components/FinderLayout";
@@ -84,6 +84,7 @@ export function CentresScreen({ route, navigation }: ScreenProps<"Centres">): Re
     setFilter(show === "friday" ? "friday" : "all");
     // The dashboard's shortcuts mean here and now, not a suburb that was looked up earlier.
     if (recentFix()) chooseLocation();
+    else if (show === "friday") chooseStateInUse();
     if (show === "nearest") nearest.open();
   });
   // eslint-disable-next-line react-hooks/set-state-in-effect -- a navigation parameter is an outside event

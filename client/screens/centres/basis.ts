@@ -4,7 +4,7 @@ import type { State } from "@shared/states";
 import type { Origin } from "@/components/map";
 import { usePosition, type Whereabouts } from "@/hooks/usePosition";
 import { askForPosition } from "@/stores/position";
-import { useHomeState } from "@/stores/settings";
+import { useHomeState, useSettings } from "@/stores/settings";
 
 /** What the member has asked the list to go by. */
 export interface Choice {
@@ -20,6 +20,14 @@ export const chooseLocation = (): void => useChoice.setState({ by: "location", p
 export const choosePlace = (place: Place): void => useChoice.setState({ by: "place", place });
 export const chooseState = (state: State): void =>
   useChoice.setState({ by: "state", state, place: undefined });
+
+/** With nowhere to measure from, lists the state whose prayer times are shown. A suburb elsewhere gives way to a trip. */
+export function chooseStateInUse(): void {
+  const { visitingState } = useSettings.getState();
+  const { place } = useChoice.getState();
+  if (place && (visitingState ?? place.state) === place.state) return;
+  useChoice.setState({ by: "location", place: undefined, state: visitingState ?? undefined });
+}
 
 export function measureFromMe(): void {
   chooseLocation();
