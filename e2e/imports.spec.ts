@@ -48,6 +48,12 @@ test("a timetable file is asked about, corrected, published, exported and found 
   await expect(page.getByText("Row 4: There is no 31 April 2027")).toBeVisible();
   await expect(page.getByRole("button", { name: "Date order: Year, month, day" })).toBeVisible();
   await expect(page.getByTestId("import-change").first()).toContainText("4:21 pm");
+  await page.clock.setSystemTime("2028-02-01T00:00:00Z");
+  await page.clock.runFor("01:00");
+  await expect(page.getByText(/^All of these days have passed/)).toBeVisible();
+  await page.clock.setSystemTime("2027-02-01T00:00:00Z");
+  await page.clock.runFor("01:00");
+  await expect(page.getByText(/^All of these days have passed/)).toHaveCount(0);
   await pick(page, "Asr column", /asr_mithl_2/);
   await expect(page.getByTestId("import-change").first()).toContainText("5:11 pm");
   await expectAccessible(page);

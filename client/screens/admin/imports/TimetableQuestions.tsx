@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
 import type { Need, TimetableChoices, TimetablePreview } from "@shared/schemas/importPreview";
+import { offlineRange } from "@shared/time/offlineRange";
+import { MINUTE } from "@shared/time/wallClock";
 import { DATE_ORDER_NAMES, DATE_ORDERS, MONTH_NAMES } from "@shared/typed/date";
 import { ChipGroup, type Option } from "@/components/Chip";
 import { InlineMessage } from "@/components/InlineMessage";
 import { STATE_OPTIONS } from "@/components/stateOptions";
+import { useClock } from "@/hooks/useClock";
 import { Choice, Wrapping } from "./parts";
 import { useYears } from "./useYears";
 
@@ -23,6 +26,8 @@ interface Props {
 /** What the file leaves open. Each question stays once answered, so that the answer can be changed. */
 export function TimetableQuestions({ preview, choices, onChoose }: Props): ReactElement {
   const { yearOptions } = useYears();
+  const firstInUse = useClock(MINUTE, (now) => offlineRange(now).from);
+  const allPast = preview.items.length > 0 && preview.items.every(({ date }) => date < firstInUse);
   const answers = { ...choices, dateOrder: choices.dateOrder ?? preview.dateOrder ?? undefined };
 
   function question<K extends Need & keyof TimetableChoices>(
@@ -52,6 +57,12 @@ export function TimetableQuestions({ preview, choices, onChoose }: Props): React
   return (
     <>
       {questions.length > 0 && <Wrapping>{questions}</Wrapping>}
+      {allPast && (
+        <InlineMessage
+          tone="gold"
+          text="All of these days have passed, so they will start no countdown. Check the year."
+        />
+      )}
       <InlineMessage tone="gold" icon="time-outline" text={preview.conversion}>
         <ChipGroup
           label="Daylight saving"

@@ -69,6 +69,15 @@ describe("the sun", () => {
     },
   );
 
+  it("quotes the time that is furthest out", async () => {
+    const [day] = calculatedTimetable("WA", "2027-06-01", "2027-06-01");
+    const later = (time: string, minutes: number) => clockText(clockMinutes(time) + minutes);
+    const { warnings } = await read([
+      { ...day, dhuhr: later(day.dhuhr, -12), maghrib: later(day.maghrib, 50) },
+    ]);
+    expect(warnings).toEqual([expect.stringContaining(`it has Maghrib at ${later(day.maghrib, 50)}`)]);
+  });
+
   it("points to a mistyped hour and a missing day", async () => {
     const days = calculatedTimetable("WA", "2027-06-01", "2027-06-10");
     days[3].isha = clockText(clockMinutes(days[3].isha) + 60);

@@ -73,11 +73,15 @@ function lateBy(day: Measured, prayer: Prayer, clock?: Clock): number {
   return (day.late[PRAYERS.indexOf(prayer)] ?? 0) + (clock ? day.shift[clock] : 0);
 }
 
+/** Of the day's times that are outside their leeway, the one furthest from the sun's. */
 function misfit(day: Measured, clock?: Clock): Prayer | undefined {
-  return (Object.keys(LEEWAY) as Prayer[]).find((prayer) => {
-    const [earliest = 0, latest = 0] = LEEWAY[prayer] ?? [];
-    return lateBy(day, prayer, clock) < earliest || lateBy(day, prayer, clock) > latest;
-  });
+  const late = (prayer: Prayer): number => lateBy(day, prayer, clock);
+  return (Object.keys(LEEWAY) as Prayer[])
+    .filter((prayer) => {
+      const [earliest = 0, latest = 0] = LEEWAY[prayer] ?? [];
+      return late(prayer) < earliest || late(prayer) > latest;
+    })
+    .sort((a, b) => Math.abs(late(b)) - Math.abs(late(a)))[0];
 }
 
 /** The clock that the file keeps all year: nearly every day fits it, and so do those that it would move. */
