@@ -13,9 +13,10 @@ export function offerRetryOnFailure(splash: Element): void {
   );
 
   function onError({ target }: Event): void {
-    if (!(target instanceof HTMLScriptElement) || !splash.isConnected) return;
+    if (!(target instanceof HTMLScriptElement)) return;
     splash.append(note);
-    addEventListener("online", reload);
+    // The failed script may have been an extension's. A reload must not then take the app from a member.
+    addEventListener("online", () => splash.isConnected && reload());
   }
   // A script's error does not bubble, so it is caught on its way down.
   addEventListener("error", onError, { capture: true });
