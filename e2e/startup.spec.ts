@@ -2,7 +2,7 @@ import type { Page, Route } from "@playwright/test";
 import { prayerDays } from "@testing/factories";
 import { expect, test } from "./support/test";
 
-const BUDGET_BYTES = { splash: 50_000, dashboard: 450_000 };
+const BUDGET_BYTES = { splashBodies: 50_000, dashboard: 450_000 };
 const APP_CODE = /\/_expo\/.*\/index-\w+\.js$/;
 
 const onSplash = (page: Page) => page.locator("#splash").getByTestId("countdown");
@@ -24,8 +24,8 @@ const received = (page: Page) =>
       (entry) => entry.toJSON(),
     ),
   );
-const bytesIn = (entries: { encodedBodySize: number }[]) =>
-  entries.reduce((sum, entry) => sum + entry.encodedBodySize, 0);
+const bytesIn = (entries: Record<string, number>[], size = "transferSize") =>
+  entries.reduce((sum, entry) => sum + entry[size], 0);
 
 const storedTimetable = (page: Page) =>
   page.evaluate(() => localStorage.getItem('cache:1:["kept","timetable","NSW"]'));
@@ -47,7 +47,7 @@ test("a first visit counts down before the app's code has come, and both keep to
   const release = await launchSlowly(page);
   await expect(onSplash(page)).toHaveText(/^\d\d:\d\d:\d\d$/);
   await expect(onSplash(page)).not.toHaveText((await onSplash(page).textContent())!);
-  expect(bytesIn(await received(page))).toBeLessThanOrEqual(BUDGET_BYTES.splash);
+  expect(bytesIn(await received(page), "encodedBodySize")).toBeLessThanOrEqual(BUDGET_BYTES.splashBodies);
 
   // From here the timetable cannot be fetched, and no lazy code ever arrives.
   await page.route(/\/api\/prayer-days/, () => {});
